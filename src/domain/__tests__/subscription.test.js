@@ -1,0 +1,45 @@
+import { getFreeReadsLeft, getSubscriptionStatus, hasProAccess } from '../subscription.js';
+
+const NOW = new Date('2026-03-10T12:00:00.000Z');
+const FUTURE_INSTANT = '2026-03-10T12:00:00.001Z';
+const PAST_INSTANT = '2026-03-01T00:00:00.000Z';
+
+describe('hasProAccess', () => {
+  test('grants access before proExpiresAt', () => {
+    expect(hasProAccess({ isPro: true, proExpiresAt: FUTURE_INSTANT }, NOW)).toBe(true);
+  });
+
+  test('denies access at proExpiresAt', () => {
+    expect(hasProAccess({ isPro: true, proExpiresAt: NOW.toISOString() }, NOW)).toBe(false);
+  });
+
+  test('denies access without proExpiresAt', () => {
+    expect(hasProAccess({ isPro: true, proExpiresAt: null }, NOW)).toBe(false);
+  });
+
+  test('denies access when isPro is false', () => {
+    expect(hasProAccess({ isPro: false, proExpiresAt: FUTURE_INSTANT }, NOW)).toBe(false);
+  });
+});
+
+describe('getFreeReadsLeft', () => {
+  test.each([
+    [0, 5],
+    [4, 1],
+    [5, 0],
+    [9, 0],
+  ])('with %i reads used returns %i', (freeReadsUsed, expectedCount) => {
+    expect(getFreeReadsLeft({ freeReadsUsed })).toBe(expectedCount);
+  });
+});
+
+describe('getSubscriptionStatus', () => {
+  test.each([
+    [{ isPro: false, proExpiresAt: null }, 'free'],
+    [{ isPro: true, proExpiresAt: FUTURE_INSTANT }, 'active'],
+    [{ isPro: true, proExpiresAt: PAST_INSTANT }, 'expired'],
+    [{ isPro: false, proExpiresAt: PAST_INSTANT }, 'expired'],
+  ])('maps %j to %s', (settings, expectedStatus) => {
+    expect(getSubscriptionStatus(settings, NOW)).toBe(expectedStatus);
+  });
+});

@@ -1,0 +1,23 @@
+export const FREE_READ_LIMIT = 5;
+
+/** The subscription product ID of each plan, the same in App Store Connect and the Play Console. */
+export const PRODUCT_IDS_BY_PLAN_ID = {
+  yearly: 'fennlet_pro_yearly',
+  monthly: 'fennlet_pro_monthly',
+};
+export const PRO_PRODUCT_IDS = Object.values(PRODUCT_IDS_BY_PLAN_ID);
+
+/** Reads the cached entitlement, so Pro works offline until `proExpiresAt`. */
+export function hasProAccess({ isPro, proExpiresAt }, now) {
+  return Boolean(isPro && proExpiresAt) && now < new Date(proExpiresAt);
+}
+
+export function getFreeReadsLeft({ freeReadsUsed }) {
+  return Math.max(0, FREE_READ_LIMIT - freeReadsUsed);
+}
+
+/** Returns 'active', 'expired' or 'free'. `proExpiresAt` remains set after a subscription ends. */
+export function getSubscriptionStatus(settings, now) {
+  if (hasProAccess(settings, now)) return 'active';
+  return settings.proExpiresAt ? 'expired' : 'free';
+}

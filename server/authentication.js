@@ -1,0 +1,38 @@
+import { ApiError } from './errors.js';
+import { resumeSession } from './repositories/sessions.js';
+import { hashToken } from './secrets.js';
+
+export const createFamilyChangedError = () =>
+  new ApiError(409, 'family_changed', 'The account no longer belongs to the requested family');
+
+/**
+ * Requires a bearer token on every route without `config.isPublic`, and sets `request.account` to
+ * `{ id, email, familyId, timeZone }`.
+ */
+export function requireAuthentication(server, { database, clock }) {
+  server.decorateRequest('account', null);
+  server.decorateRequest('tokenHash', null);
+
+  server.addHook('onRequest', async (request) => {
+    if (request.is404 || request.routeOptions.config.isPublic) {
+      return;
+    }
+    const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+    if (token) {
+      request.tokenHash = hashToken(token);
+      request.account = await resumeSession(database, {
+        tokenHash: request.tokenHash,
+        now: clock.now(),
+      });
+    }
+    if (!request.account) {
+      throw new ApiError(401, 'unauthorized', 'The bearer token is missing, revoked or expired', {
+        headers: { 'WWW-Authenticate': 'Bearer' },
+      });
+    }
+    const expectedFamilyId = request.headers['x-family-id'];
+    if (expectedFamilyId !== undefined && expectedFamilyId !== request.account.familyId) {
+      throw createFamilyChangedError();
+    }
+  });
+}

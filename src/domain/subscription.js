@@ -21,3 +21,11 @@ export function getSubscriptionStatus(settings, now) {
   if (hasProAccess(settings, now)) return 'active';
   return settings.proExpiresAt ? 'expired' : 'free';
 }
+
+/** Returns the settings fields that cache `entitlement`. */
+export function getProSettings(settings, { isPro, expiresAt }, now) {
+  if (expiresAt) return { isPro, proExpiresAt: expiresAt };
+  // Play Billing reports no end date, so access that was cached ends at `now`.
+  const proExpiresAt = hasProAccess(settings, now) ? now.toISOString() : settings.proExpiresAt;
+  return { isPro: false, proExpiresAt };
+}

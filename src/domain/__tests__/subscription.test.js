@@ -1,4 +1,9 @@
-import { getFreeReadsLeft, getSubscriptionStatus, hasProAccess } from '../subscription.js';
+import {
+  getFreeReadsLeft,
+  getProSettings,
+  getSubscriptionStatus,
+  hasProAccess,
+} from '../subscription.js';
 
 const NOW = new Date('2026-03-10T12:00:00.000Z');
 const FUTURE_INSTANT = '2026-03-10T12:00:00.001Z';
@@ -41,5 +46,33 @@ describe('getSubscriptionStatus', () => {
     [{ isPro: false, proExpiresAt: PAST_INSTANT }, 'expired'],
   ])('maps %j to %s', (settings, expectedStatus) => {
     expect(getSubscriptionStatus(settings, NOW)).toBe(expectedStatus);
+  });
+});
+
+describe('getProSettings', () => {
+  const NO_ACCESS = { isPro: false, expiresAt: null };
+
+  test('caches the expiry of the entitlement', () => {
+    const settings = { isPro: false, proExpiresAt: null };
+
+    const proSettings = getProSettings(settings, { isPro: true, expiresAt: FUTURE_INSTANT }, NOW);
+
+    expect(proSettings).toEqual({ isPro: true, proExpiresAt: FUTURE_INSTANT });
+  });
+
+  test('ends cached access at now when the store reports no purchase', () => {
+    const proSettings = getProSettings(
+      { isPro: true, proExpiresAt: FUTURE_INSTANT },
+      NO_ACCESS,
+      NOW,
+    );
+
+    expect(proSettings).toEqual({ isPro: false, proExpiresAt: NOW.toISOString() });
+  });
+
+  test.each([null, PAST_INSTANT])('keeps proExpiresAt %s without a purchase', (proExpiresAt) => {
+    const proSettings = getProSettings({ isPro: false, proExpiresAt }, NO_ACCESS, NOW);
+
+    expect(proSettings).toEqual({ isPro: false, proExpiresAt });
   });
 });

@@ -1,0 +1,68 @@
+import { METRIC_PREFERENCES } from '../../../../test/preferences.js';
+import { buildEntry, CHILD_ID } from '../../../../test/records.js';
+import {
+  backdateDraftEntry,
+  createDraftEntry,
+  createFormValues,
+  getDurationChanges,
+  getTimeChanges,
+  listRecentFoods,
+} from '../entryForm.js';
+
+const now = new Date('2026-01-10T14:00Z');
+const sleepDraft = createDraftEntry({ childId: CHILD_ID, type: 'sleep', entries: [] });
+
+const getValues = (entry, entries = []) =>
+  createFormValues({ entry, entries, preferences: METRIC_PREFERENCES, now });
+
+test('starts a bottle as a repeat of the last one', () => {
+  const entries = [
+    buildEntry({ type: 'bottle', amountMl: 150, milkKind: 'formula', note: 'Spat up' }),
+    buildEntry({ type: 'pumping', amountMl: 60 }),
+  ];
+
+  const values = getValues(createDraftEntry({ childId: CHILD_ID, type: 'bottle', entries }));
+
+  expect(values).toMatchObject({ numberText: '150', milkKind: 'formula', note: '', startAt: null });
+});
+
+test('starts a sleep as a timer', () => {
+  expect(getValues(sleepDraft).isRunning).toBe(true);
+});
+
+test('starts a sleep on an earlier day as finished', () => {
+  const entry = backdateDraftEntry(sleepDraft, '2026-01-08T12:00:00.000Z');
+
+  expect(getValues(entry).isRunning).toBe(false);
+});
+
+test('requires the end of an expired timer', () => {
+  const timer = buildEntry({ type: 'sleep', startAt: '2026-01-09T20:00Z' });
+
+  expect(getValues(timer, [timer])).toMatchObject({ isRunning: false, isEndRequired: true });
+});
+
+test('counts a duration back from now when no time was picked', () => {
+  const changes = getDurationChanges({ values: getValues(sleepDraft), durationMinutes: 45, now });
+
+  expect(changes).toEqual({ startAt: new Date('2026-01-10T13:15Z'), endAt: now });
+});
+
+test('counts a duration forward from a picked start', () => {
+  const initialValues = getValues(sleepDraft);
+  const pickedAt = new Date('2026-01-10T09:00Z');
+  const timeChanges = getTimeChanges({ values: initialValues, field: 'startAt', pickedAt, now });
+  const values = { ...initialValues, ...timeChanges };
+
+  const changes = getDurationChanges({ values, durationMinutes: 45, now });
+
+  expect(changes).toEqual({ endAt: new Date('2026-01-10T09:45Z') });
+});
+
+test('lists each recent food once, latest first', () => {
+  const entries = ['Pear', 'Oats', 'Pear', null].map((food) =>
+    buildEntry({ type: 'solids', food }),
+  );
+
+  expect(listRecentFoods(entries)).toEqual(['Pear', 'Oats']);
+});

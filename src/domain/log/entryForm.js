@@ -1,0 +1,71 @@
+import { findLastEntry, isRunningTimer, TIMER_TYPES } from '../entryQueries.js';
+import { MINUTE_MS } from '../time.js';
+import { MEASUREMENTS_BY_TYPE } from './measurements.js';
+import { resolveRepeatedHour } from './repeatedHour.js';
+import { suggestNextSide } from './suggestNextSide.js';
+import { isStaleTimer } from './timers.js';
+
+const MAX_RECENT_FOODS = 6;
+
+/** Returns the fields with which a new entry starts, so that the usual case needs no input. */
+export function createDraftEntry({ childId, type, entries }) {
+  const lastEntry = findLastEntry(entries, type);
+  const defaultsByType = {
+    breast: { side: suggestNextSide(entries) },
+    bottle: { amountMl: lastEntry?.amountMl, milkKind: lastEntry?.milkKind ?? 'breastmilk' },
+    pumping: { amountMl: lastEntry?.amountMl, side: lastEntry?.side ?? 'both' },
+  };
+  return { childId, type, ...defaultsByType[type] };
+}
+
+/**
+ * Returns the form's values for `entry`, a stored entry or a draft. A null `startAt` or `endAt`
+ * means the moment of saving. `fixedTime` names the time that a chosen duration leaves unchanged.
+ */
+export function createFormValues({ entry, entries, preferences, now }) {
+  const measurement = MEASUREMENTS_BY_TYPE[entry.type];
+  const storedNumber = measurement && entry[measurement.field];
+  const isEndRequired = Boolean(entry.id) && isStaleTimer(entry, entries, now);
+
+  return {
+    startAt: entry.startAt ? new Date(entry.startAt) : null,
+    endAt: entry.endAt ? new Date(entry.endAt) : null,
+    fixedTime: entry.startAt ? 'startAt' : 'endAt',
+    isRunning: isRunningTimer(entry) && !isEndRequired,
+    isEndRequired,
+    numberText: storedNumber == null ? '' : measurement.formatNumber(storedNumber, preferences),
+    side: entry.side ?? null,
+    milkKind: entry.milkKind ?? null,
+    diaperKind: entry.diaperKind ?? null,
+    food: entry.food ?? '',
+    note: entry.note ?? '',
+  };
+}
+
+/** Returns `draftEntry` moved to `startAt`, an ISO string on an earlier day, where no timer runs. */
+export function backdateDraftEntry(draftEntry, startAt) {
+  const endAt = TIMER_TYPES.includes(draftEntry.type) ? startAt : undefined;
+  return { ...draftEntry, startAt, endAt };
+}
+
+/** Returns the changes that set `field` ('startAt' or 'endAt') to a picker's result. */
+export function getTimeChanges({ values, field, pickedAt, now }) {
+  const previousAt = values[field] ?? now;
+  return { [field]: resolveRepeatedHour({ pickedAt, previousAt, now }), fixedTime: field };
+}
+
+/** Returns the changes that make the entry last `durationMinutes`. */
+export function getDurationChanges({ values, durationMinutes, now }) {
+  const durationMs = durationMinutes * MINUTE_MS;
+  if (values.fixedTime === 'startAt') {
+    return { endAt: new Date(values.startAt.getTime() + durationMs) };
+  }
+  const endAt = values.endAt ?? now;
+  return { startAt: new Date(endAt.getTime() - durationMs), endAt };
+}
+
+/** Returns the distinct foods of `entries`, latest first. */
+export function listRecentFoods(entries) {
+  const foods = entries.filter((entry) => entry.food).map((entry) => entry.food);
+  return [...new Set(foods.reverse())].slice(0, MAX_RECENT_FOODS);
+}

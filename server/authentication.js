@@ -1,9 +1,6 @@
-import { ApiError } from './errors.js';
+import { ApiError, createFamilyChangedError } from './errors.js';
 import { resumeSession } from './repositories/sessions.js';
 import { hashToken } from './secrets.js';
-
-export const createFamilyChangedError = () =>
-  new ApiError(409, 'family_changed', 'The account no longer belongs to the requested family');
 
 /**
  * Requires a bearer token on every route without `config.isPublic`, and sets `request.account` to

@@ -3,17 +3,24 @@ import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { requireAuthentication } from './authentication.js';
+import { scheduleCleanup } from './cleanup.js';
 import { handleError, handleUnknownRoute } from './errors.js';
 import { registerAuthRoutes } from './routes/auth.js';
 import { registerChatRoutes } from './routes/chat.js';
 import { registerEntitlementRoutes } from './routes/entitlement.js';
+import { registerFamilyRoutes } from './routes/family.js';
 import { registerHealthRoutes } from './routes/health.js';
+import { registerMediaRoutes } from './routes/media.js';
+import { registerRecordRoutes } from './routes/records.js';
 
 const REQUEST_TIMEOUT_MS = 120_000;
 
 const ROUTE_PLUGINS = [
   registerHealthRoutes,
   registerAuthRoutes,
+  registerRecordRoutes,
+  registerMediaRoutes,
+  registerFamilyRoutes,
   registerChatRoutes,
   registerEntitlementRoutes,
 ];
@@ -34,6 +41,7 @@ export async function buildServer({ config, services, logStream }) {
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(handleUnknownRoute);
   server.addHook('onClose', () => services.database.close());
+  scheduleCleanup(server, services);
 
   await server.register(helmet);
   if (config.CORS_ORIGIN) {
@@ -43,6 +51,10 @@ export async function buildServer({ config, services, logStream }) {
       exposedHeaders: ['Retry-After'],
     });
   }
+  // A phone's HTTP cache would keep a family's records and photos after their deletion.
+  server.addHook('onRequest', async (request, reply) => {
+    reply.header('Cache-Control', 'no-store');
+  });
   requireAuthentication(server, services);
 
   for (const routePlugin of ROUTE_PLUGINS) {

@@ -24,6 +24,7 @@ const coreConfigSchema = z.object({
     .union([z.stringbool(), proxyAddressesSchema], 'must be true, false or a list of IP ranges')
     .default(false),
   CORS_ORIGIN: z.string().transform(splitList).optional(),
+  MEDIA_QUOTA_MB: z.coerce.number('must be a positive number').positive().default(1024),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
 });
 

@@ -11,6 +11,9 @@ export class ApiError extends Error {
   }
 }
 
+export const createFamilyChangedError = () =>
+  new ApiError(409, 'family_changed', 'The account no longer belongs to the requested family');
+
 function toApiError(error) {
   if (error instanceof ApiError) {
     return error;

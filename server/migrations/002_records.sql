@@ -4,7 +4,8 @@ CREATE TABLE media (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   family_id uuid NOT NULL REFERENCES families ON DELETE CASCADE,
   content bytea NOT NULL,
-  last_referenced_at timestamptz NOT NULL
+  -- Null while a record references the photo; maintained by the cleanup job.
+  unreferenced_since timestamptz
 );
 -- JPEG data does not compress, so store it out of line without trying.
 ALTER TABLE media ALTER content SET STORAGE EXTERNAL;

@@ -17,3 +17,24 @@ export async function upsertAccount(transaction, { email, timeZone }) {
   );
   return inserted.rows[0];
 }
+
+/** `transfer` tells the account's phones that their records moved too; null means they did not. */
+export async function moveAccount(database, { accountId, familyId, transfer }) {
+  await database.query(
+    'UPDATE accounts SET family_id = $2, family_transfer = $3, joined_at = now() WHERE id = $1',
+    [accountId, familyId, transfer],
+  );
+}
+
+export async function findFamilyTransfer(database, accountId) {
+  const { rows } = await database.query('SELECT family_transfer FROM accounts WHERE id = $1', [
+    accountId,
+  ]);
+  return rows[0]?.family_transfer ?? null;
+}
+
+/** Deletes the account and its unused sign-in code. Every other row of the account cascades. */
+export async function deleteAccountRows(database, { id, email }) {
+  await database.query('DELETE FROM sign_in_codes WHERE email = $1', [email]);
+  await database.query('DELETE FROM accounts WHERE id = $1', [id]);
+}

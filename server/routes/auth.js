@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { emailSchema, SIGN_IN_CODE, signInCodeSchema } from '../../src/domain/accountSchemas.js';
 import { ApiError } from '../errors.js';
+import { deleteAccount } from '../family/membership.js';
 import { createRateLimiter } from '../rateLimiter.js';
 import { upsertAccount } from '../repositories/accounts.js';
 import { createSession, deleteSession } from '../repositories/sessions.js';
@@ -79,6 +80,11 @@ export async function registerAuthRoutes(server, { config, database, mailer, clo
 
   server.delete('/auth/session', async (request, reply) => {
     await deleteSession(database, request.tokenHash);
+    return reply.code(204).send();
+  });
+
+  server.delete('/account', async (request, reply) => {
+    await database.runTransaction((transaction) => deleteAccount(transaction, request.account));
     return reply.code(204).send();
   });
 }

@@ -64,3 +64,14 @@ export async function startTestServer({ environment, services: replacedServices 
   const anonymousClient = createApiClient(url);
   return { url, server, database, clock, mailSink, logLines, anonymousClient, signIn, close };
 }
+
+/** Returns every row of every table as text. A bytea value appears in hexadecimal. */
+export async function dumpDatabase(database) {
+  const tables = await database.query(
+    `SELECT tablename FROM pg_tables WHERE schemaname = 'public'`,
+  );
+  const results = await Promise.all(
+    tables.rows.map(({ tablename }) => database.query(`SELECT t::text FROM ${tablename} AS t`)),
+  );
+  return JSON.stringify(results.map((result) => result.rows));
+}

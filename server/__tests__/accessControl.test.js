@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { subscribe } from 'node:diagnostics_channel';
-import { after, test } from 'node:test';
+import { after, beforeEach, test } from 'node:test';
 import { CHILD_ID } from '../../test/records.js';
 import { createApiClient } from './support/apiClient.js';
 import {
@@ -75,6 +75,9 @@ async function readOwnerData() {
 
 const expectedOwnerData = await readOwnerData();
 const sharedOutsider = await api.signIn();
+beforeEach(() =>
+  api.database.query('DELETE FROM records WHERE family_id = $1', [sharedOutsider.familyId]),
+);
 
 test('finds the registered routes', () => {
   assert.ok(protectedRoutes.includes('PUT /entries'));

@@ -6,3 +6,13 @@ export function runToCompletion(generator) {
   while (!step.done) step = generator.next();
   return step.value;
 }
+
+/** Delegates to `generator`, which is part `partIndex` of `partCount` equal parts of a computation. */
+export function* runPart(generator, partIndex, partCount) {
+  let step = generator.next();
+  while (!step.done) {
+    yield (partIndex + step.value) / partCount;
+    step = generator.next();
+  }
+  return step.value;
+}

@@ -1,7 +1,7 @@
 import { iterateCsvChunks, normalizeCsv } from './csvRows.js';
 import { assertImportableFile, detectLayout } from './detectLayout.js';
 import { createRowContext, SourceRow } from './SourceRow.js';
-import { detectDateOrder } from './timestamps.js';
+import { detectDateOrder, parseTimestamp } from './timestamps.js';
 
 export const normalizeChildName = (name) =>
   name.normalize('NFKC').toLowerCase().replace(/[\s.]/g, '');
@@ -42,7 +42,9 @@ export function* readTable({ fileName = '', text }) {
     const timeTexts = layout.timeColumns.map((column) => row.getCell(column));
     for (const timeText of timeTexts) {
       const dateOrder = detectDateOrder(timeText);
-      if (dateOrder) exampleByDateOrder[dateOrder] ??= timeText;
+      if (dateOrder && !exampleByDateOrder[dateOrder] && parseTimestamp(timeText)) {
+        exampleByDateOrder[dateOrder] = timeText;
+      }
     }
     // A totals row or a repeated header has text in the child column but no time.
     const childName = layout.childColumn && row.getCell(layout.childColumn);

@@ -17,6 +17,8 @@ const LOG_SLEEP_BANDWIDTH = 1.2;
 const LOG_SLEEP_OFFSET_MINUTES = 10;
 const MIN_SIMILARITY = 0.02;
 const RELATIVE_MODE_BANDWIDTH = 0.35;
+// Unlogged naps add a second peak of long periods, so the search starts below the median.
+const MODE_START_QUANTILE = 1 / 3;
 
 // 0 is a child who naps after a fixed time awake, and 1 a child who naps at a fixed time of day.
 const CLOCK_DEPENDENCES = [0, 0.5, 1];
@@ -70,7 +72,10 @@ const toSamples = (periods, clockDependence) =>
 function estimateAwakeMinutes(periods) {
   const bandwidth = RELATIVE_MODE_BANDWIDTH * findWeightedMedian(toSamples(periods, 0));
   const modes = CLOCK_DEPENDENCES.map((clockDependence) =>
-    findWeightedMode(toSamples(periods, clockDependence), bandwidth),
+    findWeightedMode(toSamples(periods, clockDependence), {
+      bandwidth,
+      startQuantile: MODE_START_QUANTILE,
+    }),
   );
   const densestMode = modes.reduce((best, mode) => (mode.density > best.density ? mode : best));
   return Math.max(AWAKE_RANGE_MINUTES.min, densestMode.value);

@@ -3,10 +3,10 @@ const STALE_MINUTES = 6 * 60;
 const HALF_HOUR_MINUTES = 30;
 
 const FEED_OPTIONS = [
-  { minutes: 15, label: 'Just now' },
-  { minutes: 60, label: '1 h ago' },
-  { minutes: 120, label: '2 h ago' },
-  { minutes: 180, label: '3 h+ ago' },
+  { minutes: 15, label: 'Just fed' },
+  { minutes: 60, label: '1 h' },
+  { minutes: 120, label: '2 h' },
+  { minutes: 180, label: '3 h+' },
 ];
 
 function createAwakeOption(unroundedMinutes, suffix = '') {

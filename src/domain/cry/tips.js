@@ -1,82 +1,8 @@
 import { rankNeeds } from './scoring.js';
+import { TIPS } from './tipCatalog.js';
 
 const CHECKLIST_LENGTH = 3;
 const MIN_RUNNER_UP_SCORE = 0.2;
-
-// A read stores the titles of its tips, so each title is unique. An action is one of
-// `{ timerType }`, `{ entryType }` and `{ trackId }`.
-const TIPS = {
-  breast: { title: 'Offer a feed', icon: 'mother-nurse', action: { timerType: 'breast' } },
-  bottle: {
-    title: 'Offer a bottle',
-    detail: 'Go slowly, with pauses',
-    icon: 'baby-bottle-outline',
-    action: { entryType: 'bottle' },
-  },
-  hungerCues: {
-    title: 'Look for hunger cues',
-    detail: 'Rooting, or hands to mouth',
-    icon: 'eye-outline',
-  },
-  snack: {
-    title: 'Offer some food',
-    detail: 'Soft, and sitting up with you',
-    icon: 'food-apple-outline',
-    action: { entryType: 'solids' },
-  },
-  infantSleep: {
-    title: 'Settle for sleep',
-    detail: 'On the back, in an empty crib',
-    icon: 'power-sleep',
-    action: { timerType: 'sleep' },
-  },
-  toddlerSleep: {
-    title: 'Wind down for sleep',
-    detail: 'Dim lights and a quiet story',
-    icon: 'power-sleep',
-    action: { timerType: 'sleep' },
-  },
-  whiteNoise: {
-    title: 'Play white noise',
-    detail: 'Low volume, 2 m away',
-    icon: 'waveform',
-    action: { trackId: 'white-noise' },
-  },
-  diaper: {
-    title: 'Check the diaper',
-    detail: 'And anything tight or too warm',
-    icon: 'diaper-outline',
-    action: { entryType: 'diaper' },
-  },
-  burp: {
-    title: 'Try a burp',
-    detail: 'Hold upright and pat gently',
-    icon: 'hand-back-right-outline',
-  },
-  teething: {
-    title: 'Check for teething',
-    detail: 'Rub the gums with a clean finger',
-    icon: 'tooth-outline',
-  },
-  hold: { title: 'Hold close', detail: 'Skin to skin, swaying slowly', icon: 'heart-outline' },
-  cuddle: {
-    title: 'Have a cuddle',
-    detail: 'Somewhere calm, talking softly',
-    icon: 'heart-outline',
-  },
-  womb: {
-    title: 'Play womb sounds',
-    detail: 'Low volume, 2 m away',
-    icon: 'heart-pulse',
-    action: { trackId: 'womb' },
-  },
-  lullaby: {
-    title: 'Play a lullaby',
-    detail: 'Low volume, 2 m away',
-    icon: 'music-note',
-    action: { trackId: 'brahms-lullaby' },
-  },
-};
 
 function listFeedTips({ ageMonths, lastFeedType }) {
   if (!lastFeedType) return [TIPS.breast, TIPS.bottle];

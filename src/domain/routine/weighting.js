@@ -2,7 +2,7 @@ import { DAY_MS, MINUTE_MS } from '../time.js';
 
 // A sample is `{ value, weight }`.
 
-const MEAN_SHIFT_ITERATIONS = 4;
+const MEAN_SHIFT_ITERATIONS = 6;
 
 export const getRecencyWeight = (ageMs, halfLifeDays) => 0.5 ** (ageMs / (halfLifeDays * DAY_MS));
 
@@ -19,9 +19,9 @@ export function normalizeWeights(weightByKey) {
   return Object.fromEntries(pairs.map(([key, weight]) => [key, weight / totalWeight]));
 }
 
-export function findWeightedMedian(samples) {
+function findWeightedQuantile(samples, fraction) {
   const sortedSamples = [...samples].sort((first, second) => first.value - second.value);
-  let remainingWeight = samples.reduce((sum, sample) => sum + sample.weight, 0) / 2;
+  let remainingWeight = fraction * samples.reduce((sum, sample) => sum + sample.weight, 0);
   for (const { value, weight } of sortedSamples) {
     remainingWeight -= weight;
     if (remainingWeight <= 0) return value;
@@ -29,9 +29,11 @@ export function findWeightedMedian(samples) {
   return null;
 }
 
-/** Returns `{ value, density }` of the kernel density peak that mean shift reaches from the median. */
-export function findWeightedMode(samples, bandwidth) {
-  let value = findWeightedMedian(samples);
+export const findWeightedMedian = (samples) => findWeightedQuantile(samples, 0.5);
+
+/** Returns `{ value, density }` of the density peak that mean shift reaches from `startQuantile`. */
+export function findWeightedMode(samples, { bandwidth, startQuantile }) {
+  let value = findWeightedQuantile(samples, startQuantile);
   let density = 0;
   for (let iteration = 0; iteration < MEAN_SHIFT_ITERATIONS; iteration += 1) {
     let weightedSum = 0;

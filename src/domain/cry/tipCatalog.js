@@ -1,0 +1,97 @@
+// A read stores the titles of its tips, so each title is unique. An action is one of
+// `{ timerType }`, `{ entryType }` and `{ trackId }`.
+export const TIPS = {
+  breast: {
+    title: 'Offer a feed',
+    detail: 'At the breast, somewhere calm',
+    icon: 'mother-nurse',
+    accent: 'breast',
+    action: { timerType: 'breast' },
+  },
+  bottle: {
+    title: 'Offer a bottle',
+    detail: 'Go slowly, with pauses',
+    icon: 'baby-bottle-outline',
+    accent: 'bottle',
+    action: { entryType: 'bottle' },
+  },
+  hungerCues: {
+    title: 'Look for hunger cues',
+    detail: 'Rooting, or hands to mouth',
+    icon: 'eye-outline',
+    accent: 'sleep',
+  },
+  snack: {
+    title: 'Offer some food',
+    detail: 'Soft, and sitting up with you',
+    icon: 'food-apple-outline',
+    accent: 'solids',
+    action: { entryType: 'solids' },
+  },
+  infantSleep: {
+    title: 'Settle for sleep',
+    detail: 'On the back, in an empty crib',
+    icon: 'power-sleep',
+    accent: 'sleep',
+    action: { timerType: 'sleep' },
+  },
+  toddlerSleep: {
+    title: 'Wind down for sleep',
+    detail: 'Dim lights and a quiet story',
+    icon: 'power-sleep',
+    accent: 'sleep',
+    action: { timerType: 'sleep' },
+  },
+  whiteNoise: {
+    title: 'Play white noise',
+    detail: 'Low volume, 2 m away',
+    icon: 'waveform',
+    accent: 'pumping',
+    action: { trackId: 'white-noise' },
+  },
+  diaper: {
+    title: 'Check the diaper',
+    detail: 'And anything tight or too warm',
+    icon: 'diaper-outline',
+    accent: 'diaper',
+    action: { entryType: 'diaper' },
+  },
+  burp: {
+    title: 'Try a burp',
+    detail: 'Hold upright and pat gently',
+    icon: 'hand-back-right-outline',
+    accent: 'discomfort',
+  },
+  teething: {
+    title: 'Check for teething',
+    detail: 'Rub the gums with a clean finger',
+    icon: 'tooth-outline',
+    accent: 'discomfort',
+  },
+  hold: {
+    title: 'Hold close',
+    detail: 'Skin to skin, swaying slowly',
+    icon: 'heart-outline',
+    accent: 'comfort',
+  },
+  cuddle: {
+    title: 'Have a cuddle',
+    detail: 'Somewhere calm, talking softly',
+    icon: 'heart-outline',
+    accent: 'comfort',
+  },
+  womb: {
+    title: 'Play womb sounds',
+    detail: 'Low volume, 2 m away',
+    icon: 'heart-pulse',
+    accent: 'pumping',
+    action: { trackId: 'womb' },
+  },
+  lullaby: {
+    title: 'Play a lullaby',
+    detail: 'Low volume, 2 m away',
+    icon: 'music-note',
+    accent: 'pumping',
+    action: { trackId: 'brahms-lullaby' },
+  },
+};

@@ -1,0 +1,82 @@
+const DAY_BACKGROUND = '#E9E7FB';
+const NIGHT_BACKGROUND = '#16182B';
+const APP_IDENTIFIER = 'app.fennlet';
+const MICROPHONE_PERMISSION =
+  'Fennlet listens for up to 10 seconds to guess why your baby is crying. The sound is analyzed on this phone and never saved or uploaded.';
+
+/** `rootDirectory` is the repository root, relative to the project that loads this config. */
+export const createAppConfig = (rootDirectory) => ({
+  name: 'Fennlet',
+  slug: 'fennlet',
+  scheme: 'fennlet',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: `${rootDirectory}/assets/icons/icon.png`,
+  ios: {
+    bundleIdentifier: APP_IDENTIFIER,
+    config: { usesNonExemptEncryption: false },
+    // The log must reach a new phone, also without an account.
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+  },
+  android: {
+    package: APP_IDENTIFIER,
+    allowBackup: true,
+    adaptiveIcon: {
+      foregroundImage: `${rootDirectory}/assets/icons/adaptive-foreground.png`,
+      backgroundImage: `${rootDirectory}/assets/icons/adaptive-background.png`,
+      monochromeImage: `${rootDirectory}/assets/icons/adaptive-monochrome.png`,
+    },
+    // The system pickers need no storage permission.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  plugins: [
+    [
+      'expo-audio',
+      {
+        microphonePermission: MICROPHONE_PERMISSION,
+        enableBackgroundPlayback: true,
+        enableBackgroundRecording: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission:
+          'Fennlet uses the photo you choose for your child’s profile or a milestone.',
+        cameraPermission:
+          'Fennlet uses the camera to take a photo for your child’s profile or a milestone.',
+        // `false` here would remove the permission that expo-audio needs.
+        microphonePermission: MICROPHONE_PERMISSION,
+      },
+    ],
+    [
+      'expo-notifications',
+      {
+        icon: `${rootDirectory}/assets/icons/notification.png`,
+        color: '#2A68BD',
+        enableRemoteNotifications: false,
+      },
+    ],
+    ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: `${rootDirectory}/assets/icons/splash.png`,
+        imageWidth: 180,
+        backgroundColor: DAY_BACKGROUND,
+        dark: {
+          image: `${rootDirectory}/assets/icons/splash.png`,
+          backgroundColor: NIGHT_BACKGROUND,
+        },
+      },
+    ],
+    'expo-localization',
+    `${rootDirectory}/plugins/withAndroidStorage.cjs`,
+  ],
+});
+
+export default createAppConfig('.');

@@ -1,0 +1,76 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
+import { useContext } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACING } from '../constants/theme.js';
+import { useColors } from '../hooks/useColors.js';
+
+const GRADIENT_START = { x: 0.1, y: 0 };
+const GRADIENT_END = { x: 0.9, y: 1 };
+
+/**
+ * The gradient, the safe-area insets and keyboard avoidance. `header` and `footer` stay fixed.
+ * `children` scroll, unless `isScrollable` is false because they bring their own list.
+ */
+export function Screen({ header, footer, isScrollable = true, contentStyle, children }) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+
+  return (
+    <LinearGradient
+      colors={colors.gradient}
+      start={GRADIENT_START}
+      end={GRADIENT_END}
+      style={styles.fill}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottomInset}
+        style={styles.fill}
+      >
+        <View style={[styles.fill, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
+          {header && <View style={styles.header}>{header}</View>}
+          {isScrollable ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              style={styles.fill}
+              contentContainerStyle={[styles.content, contentStyle]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.content, styles.fill, contentStyle]}>{children}</View>
+          )}
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </View>
+      </KeyboardAvoidingView>
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.md,
+  },
+  content: {
+    flexGrow: 1,
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.md,
+  },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.md,
+  },
+});

@@ -1,0 +1,6 @@
+import { Linking } from 'react-native';
+
+export const createLinks = () => ({
+  openSettings: () => Linking.openSettings(),
+  openUrl: (url) => Linking.openURL(url),
+});

@@ -1,0 +1,1 @@
+export const createSoundPlayer = () => new Proxy({}, { get: () => () => () => {} });

@@ -12,11 +12,10 @@ const NO_ENTRIES = [];
 export const selectRecentEntries = (childId) => (state) =>
   state.recentEntriesByChildId[childId] ?? NO_ENTRIES;
 
-/** Holds each child's recent entries in ascending order. A write that fails rejects. */
-export function createEntryStore({ services, stores }) {
-  const { database, clock } = services;
-  // Serializes reads and writes, so a slow read cannot replace the result of a later one.
-  const mutex = new Mutex();
+/** Holds each child's recent entries in ascending order. An action rejects when its write fails. */
+export function createEntryStore({ services: { database, clock, createId, haptics }, stores }) {
+  // Keeps the check for a running timer and the write of a new one together.
+  const timerMutex = new Mutex();
 
   const showNotice = (notice) => stores.noticeStore.getState().showNotice(notice);
 
@@ -30,95 +29,69 @@ export function createEntryStore({ services, stores }) {
     return Object.fromEntries(childIds.map((childId, index) => [childId, entryLists[index]]));
   }
 
-  /** Resolves once the write, and the refresh that it triggers, are complete. */
-  async function runWrite(write) {
-    const result = await mutex.runExclusive(write);
-    await mutex.waitForUnlock();
-    return result;
-  }
-
   /** Resolves to the saved entry, or to null when it would start a second timer of its type. */
-  function writeEntry(entry, previousEntry) {
-    const isStartingTimer =
-      isRunningTimer(entry) && !(previousEntry && isRunningTimer(previousEntry));
-    return runWrite(async () => {
-      if (isStartingTimer && findRunningTimer(await listRecentEntries(entry.childId), entry.type)) {
+  async function writeEntry(entry, previousEntry) {
+    const validEntry = entrySchema.parse(entry);
+    const wasRunning = Boolean(previousEntry) && isRunningTimer(previousEntry);
+    if (wasRunning || !isRunningTimer(entry)) return database.saveRecord('entries', validEntry);
+
+    return timerMutex.runExclusive(async () => {
+      if (findRunningTimer(await listRecentEntries(entry.childId), entry.type)) {
         showNotice({ text: `${ENTRY_TYPE_LABELS[entry.type]} timer is already running` });
         return null;
       }
-      return database.saveRecord('entries', entrySchema.parse(entry));
+      return database.saveRecord('entries', validEntry);
     });
   }
 
-  const removeEntry = (entry) => runWrite(() => database.deleteRecords('entries', [entry]));
+  const removeEntry = (entry) => database.deleteRecords('entries', [entry]);
 
   function confirmChange(text, undoChange) {
-    services.haptics.confirm();
-    showNotice({
-      text,
-      actionLabel: 'Undo',
-      onAction: () =>
-        undoChange().catch(() => showNotice({ text: 'Couldn’t undo that. Nothing was changed.' })),
-    });
+    haptics.confirm();
+    showNotice({ text, actionLabel: 'Undo', onAction: undoChange });
   }
 
-  return createStore((set, get) => {
-    async function refreshChildren(childIds) {
-      const refreshedEntries = await readRecentEntriesByChildId(childIds);
-      set({ recentEntriesByChildId: { ...get().recentEntriesByChildId, ...refreshedEntries } });
-    }
+  return createStore((set, get) => ({
+    recentEntriesByChildId: {},
 
-    async function applyDatabaseChange({ collection, childIds }) {
-      try {
+    async load() {
+      const children = await database.listRecords('children');
+      const childIds = children.map((child) => child.id);
+      set({ recentEntriesByChildId: await readRecentEntriesByChildId(childIds) });
+    },
+
+    start: () =>
+      database.subscribe(async ({ collection, childIds }) => {
         if (collection === 'children') await get().load();
-        if (collection === 'entries') await mutex.runExclusive(() => refreshChildren(childIds));
-      } catch {
-        showNotice({ text: 'Couldn’t read the latest entries. Close Fennlet and open it again.' });
-      }
-    }
+        if (collection !== 'entries') return;
+        const changedEntries = await readRecentEntriesByChildId(childIds);
+        set({ recentEntriesByChildId: { ...get().recentEntriesByChildId, ...changedEntries } });
+      }),
 
-    return {
-      recentEntriesByChildId: {},
+    /** Adds `fields` as a new entry, or replaces `previousEntry`, which Undo then restores. */
+    async saveEntry(fields, previousEntry) {
+      const savedAt = clock.now().toISOString();
+      const entry = { id: createId(), createdAt: savedAt, updatedAt: savedAt, ...fields };
+      const savedEntry = await writeEntry(entry, previousEntry);
+      if (!savedEntry) return null;
 
-      load: () =>
-        mutex.runExclusive(async () => {
-          const children = await database.listRecords('children');
-          const childIds = children.map((child) => child.id);
-          set({ recentEntriesByChildId: await readRecentEntriesByChildId(childIds) });
-        }),
+      const outcome = isRunningTimer(entry) && !previousEntry ? 'timer started' : 'saved';
+      confirmChange(`${ENTRY_TYPE_LABELS[entry.type]} ${outcome}`, () =>
+        previousEntry ? writeEntry(previousEntry, savedEntry) : removeEntry(savedEntry),
+      );
+      return savedEntry;
+    },
 
-      start: () => database.subscribe(applyDatabaseChange),
+    startTimer: (fields) => get().saveEntry({ startAt: clock.now().toISOString(), ...fields }),
 
-      /** Adds `fields` as a new entry, or replaces `previousEntry`, which Undo then restores. */
-      async saveEntry(fields, previousEntry) {
-        const savedAt = clock.now().toISOString();
-        const entry = {
-          id: services.createId(),
-          createdAt: savedAt,
-          updatedAt: savedAt,
-          ...fields,
-        };
-        const savedEntry = await writeEntry(entry, previousEntry);
-        if (!savedEntry) return null;
+    stopTimer(timer) {
+      const endAt = getTimerEnd(timer.startAt, clock.now()).toISOString();
+      return get().saveEntry({ ...timer, endAt }, timer);
+    },
 
-        const outcome = isRunningTimer(entry) && !previousEntry ? 'timer started' : 'saved';
-        confirmChange(`${ENTRY_TYPE_LABELS[entry.type]} ${outcome}`, () =>
-          previousEntry ? writeEntry(previousEntry, savedEntry) : removeEntry(savedEntry),
-        );
-        return savedEntry;
-      },
-
-      startTimer: (fields) => get().saveEntry({ startAt: clock.now().toISOString(), ...fields }),
-
-      stopTimer(timer) {
-        const endAt = getTimerEnd(timer.startAt, clock.now()).toISOString();
-        return get().saveEntry({ ...timer, endAt }, timer);
-      },
-
-      async deleteEntry(entry) {
-        await removeEntry(entry);
-        confirmChange(`${ENTRY_TYPE_LABELS[entry.type]} deleted`, () => writeEntry(entry));
-      },
-    };
-  });
+    async deleteEntry(entry) {
+      await removeEntry(entry);
+      confirmChange(`${ENTRY_TYPE_LABELS[entry.type]} deleted`, () => writeEntry(entry));
+    },
+  }));
 }

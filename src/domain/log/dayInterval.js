@@ -18,3 +18,9 @@ export const isInInterval = (instantMs, { startMs, endMs }) =>
 
 export const addCalendarDays = (date, dayCount) =>
   toCalendarDate(addDays(parseCalendarDate(date), dayCount));
+
+/** Returns the `{ from, to }` of the entries on these dates, with the day before for its last sleep. */
+export const getEntryQueryRange = (firstDate, lastDate) => ({
+  from: parseCalendarDate(addCalendarDays(firstDate, -1)),
+  to: new Date(getDayInterval(lastDate).endMs - 1),
+});

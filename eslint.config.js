@@ -28,6 +28,8 @@ export default [
   { ignores: ['dist', '**/.expo', 'ios', 'android', 'coverage', 'test-results', 'screenshots'] },
   ...expoConfig,
   prettierConfig,
+  // The import plugin cannot parse every package's build output, and then reports missing exports.
+  { settings: { 'import/ignore': ['node_modules'] } },
   {
     rules: {
       eqeqeq: ['error', 'always', { null: 'ignore' }],

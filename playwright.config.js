@@ -7,7 +7,8 @@ const LARGE_PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 360, height: 640 };
 
 // PREVIEW_URL names a running preview. Without it, the preview is exported and served first.
-const { PREVIEW_URL, CRY_CORPUS_DIRECTORY } = process.env;
+const PREVIEW_URL = process.env.PREVIEW_URL;
+const CRY_CORPUS_DIRECTORY = process.env.CRY_CORPUS_DIRECTORY;
 
 const exportedPreview = {
   command: `node dev/expo.cjs export dev --platform web --no-minify --output-dir .expo/preview && node e2e/support/servePreview.js ${PREVIEW_DIRECTORY} ${PREVIEW_PORT}`,

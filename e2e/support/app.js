@@ -14,6 +14,8 @@ export async function openApp(
   page,
   { now = NOW, seed, locale, apiUrl, hasDevelopmentPanel = false } = {},
 ) {
+  // A running preview would otherwise refresh the page when a file changes.
+  await page.routeWebSocket(/\/(hot|message)$/, () => {});
   if (now) await page.clock.install({ time: new Date(now) });
   await page.addInitScript((optionsJson) => {
     window.fennletOptions = JSON.parse(optionsJson);

@@ -19,6 +19,8 @@ export function Screen({ header, footer, isScrollable = true, contentStyle, chil
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  // Without a footer, the content scrolls under the home bar and ends above it.
+  const scrolledInset = isScrollable && !footer ? bottomInset : 0;
 
   return (
     <LinearGradient
@@ -29,17 +31,26 @@ export function Screen({ header, footer, isScrollable = true, contentStyle, chil
     >
       <KeyboardAvoidingView
         behavior="padding"
-        keyboardVerticalOffset={-bottomInset}
+        keyboardVerticalOffset={scrolledInset - bottomInset}
         style={styles.fill}
       >
-        <View style={[styles.fill, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
+        <View
+          style={[
+            styles.fill,
+            { paddingTop: insets.top, paddingBottom: bottomInset - scrolledInset },
+          ]}
+        >
           {header && <View style={styles.header}>{header}</View>}
           {isScrollable ? (
             <ScrollView
               keyboardShouldPersistTaps="handled"
               alwaysBounceVertical={false}
               style={styles.fill}
-              contentContainerStyle={[styles.content, contentStyle]}
+              contentContainerStyle={[
+                styles.content,
+                { paddingBottom: SPACING.md + scrolledInset },
+                contentStyle,
+              ]}
             >
               {children}
             </ScrollView>

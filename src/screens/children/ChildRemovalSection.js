@@ -33,7 +33,7 @@ export function ChildRemovalSection({ child, onDeleted }) {
           accent="warning"
           title={child.archived ? 'Show on Home again' : 'Archive'}
           subtitle={
-            child.archived ? 'Archived, with everything kept' : 'Hide from Home and keep everything'
+            child.archived ? 'Archived, with everything kept' : 'Hide from Home, keep the data'
           }
           onPress={() => updateChild(child.id, { archived: !child.archived }).catch(showFailure)}
         />

@@ -60,7 +60,7 @@ export function FirstChildScreen() {
   );
 
   return (
-    <Screen header={header} footer={footer} contentStyle={styles.content}>
+    <Screen key={stepIndex} header={header} footer={footer} contentStyle={styles.content}>
       <View style={styles.introduction}>
         {!(isShortScreen && isKeyboardVisible) && (
           <Mascot pose={pose} size={isShortScreen || isKeyboardVisible ? 96 : 190} />

@@ -19,7 +19,7 @@ function ReminderSwitch({ isOn, isPermissionDenied, onChange }) {
   const colors = useColors();
   const subtitle = isPermissionDenied
     ? 'Allow notifications in Settings'
-    : 'A nudge when nothing is logged';
+    : 'A nudge after a long gap';
 
   return (
     <Touchable

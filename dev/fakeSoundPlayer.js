@@ -31,7 +31,7 @@ export function createFakeSoundPlayer() {
       state.volume = volume;
     },
 
-    clearLockScreen() {
+    clearLockScreenControls() {
       state.hasLockScreenControls = false;
     },
 

@@ -104,7 +104,14 @@ export function createSoundStore({ services, stores }) {
         set({ ...preferences, trackId: track?.id ?? DEFAULT_PREFERENCES.trackId });
       },
 
-      start: () => soundPlayer.subscribe(handlePlayerStatus),
+      start() {
+        const unsubscribe = soundPlayer.subscribe(handlePlayerStatus);
+        // Android's foreground service outlives a closed app, and would play on without a timer.
+        return () => {
+          unsubscribe();
+          get().stopPlayback();
+        };
+      },
 
       async playTrack(trackId) {
         if (!findSoundTrack(trackId)) {
@@ -123,7 +130,7 @@ export function createSoundStore({ services, stores }) {
 
       stopPlayback() {
         pausePlayer({ status: 'stopped' });
-        soundPlayer.clearLockScreen();
+        soundPlayer.clearLockScreenControls();
       },
 
       async setVolume(volume) {
@@ -152,10 +159,12 @@ export function createSoundStore({ services, stores }) {
 
       async resumeAfterListening() {
         if (shouldResumeAfterListening && isPastDeadline()) pausePlayer({ status: 'expired' });
-        if (shouldResumeAfterListening) await startPlayer();
-        // The lock screen's play button bypasses startPlayer, and iOS is silent in record mode.
-        else if (get().status !== 'stopped')
+        if (shouldResumeAfterListening) {
+          await startPlayer();
+        } else if (get().status !== 'stopped') {
+          // iOS is silent in record mode, and the lock screen's play button bypasses startPlayer.
           await soundPlayer.applyAudioMode().catch(handleFailure);
+        }
       },
     };
   });

@@ -1,10 +1,9 @@
-/** Returns a file as `documents.pickFiles` does. `overrides` replace its fields. */
-export const createFakePickedFile = (fileName, text, overrides) => ({
+/** Returns a file as `documents.pickFiles` does. */
+export const createFakePickedFile = (fileName, text) => ({
   fileName,
   sizeBytes: text.length,
   readText: async () => text,
   release() {},
-  ...overrides,
 });
 
 /** `pickFiles` resolves to `filesToPick`. `outputFiles` maps each URI to its text or HTML. */

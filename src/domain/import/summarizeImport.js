@@ -1,5 +1,4 @@
-import { ENTRY_TYPES } from '../recordSchemas.js';
-import { toCalendarDate } from '../time.js';
+import { countEntries } from '../countEntries.js';
 import { SKIP_REASON_LABELS } from './skipReasons.js';
 
 const MAX_EXAMPLE_COUNT = 3;
@@ -38,12 +37,6 @@ function groupSkippedRows(sources) {
   return [...groups].map(describeGroup).sort((first, second) => second.count - first.count);
 }
 
-function countByType(entries) {
-  const counts = {};
-  for (const { type } of entries) counts[type] = (counts[type] ?? 0) + 1;
-  return ENTRY_TYPES.filter((type) => counts[type]).map((type) => ({ type, count: counts[type] }));
-}
-
 /** Returns what the preview shows. `conversions[i]` is the result of convertTable for `tables[i]`. */
 export function summarizeImport({ tables, conversions, plan }) {
   const { entries, duplicateCount, restoredCount } = plan;
@@ -55,10 +48,7 @@ export function summarizeImport({ tables, conversions, plan }) {
   return {
     appNames: [...new Set(tables.map((table) => table.layout.appName))],
     usesDeviceTimeZone: tables.some((table) => !table.layout.hasTimeZones),
-    entryCount: entries.length,
-    typeCounts: countByType(entries),
-    firstDate: entries.length > 0 ? toCalendarDate(entries[0].startAt) : null,
-    lastDate: entries.length > 0 ? toCalendarDate(entries.at(-1).startAt) : null,
+    ...countEntries(entries),
     duplicateCount,
     restoredCount,
     skippedGroups: groupSkippedRows([...skippedSources, plan]),

@@ -1,0 +1,2 @@
+export const formatEntryCount = (count) =>
+  `${count.toLocaleString()} ${count === 1 ? 'entry' : 'entries'}`;

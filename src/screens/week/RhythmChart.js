@@ -1,0 +1,81 @@
+import { format } from 'date-fns/format';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card.js';
+import { Text } from '../../components/Text.js';
+import { Touchable } from '../../components/Touchable.js';
+import { SPACING } from '../../constants/theme.js';
+import { parseCalendarDate } from '../../domain/time.js';
+import { describeDayColumn, listHourLabels } from '../../domain/week/chartText.js';
+import { usePreferences } from '../../hooks/usePreferences.js';
+import { RhythmColumn } from './RhythmColumn.js';
+import { RhythmLegend } from './RhythmLegend.js';
+
+const PLOT_HEIGHT = 288;
+
+// Seven labels share the width, so they cannot grow. Each column has a text alternative.
+const AxisLabel = ({ color = 'onSurfaceVariant', ...textProps }) => (
+  <Text
+    variant="footnote"
+    color={color}
+    maxFontSizeMultiplier={1}
+    numberOfLines={1}
+    {...textProps}
+  />
+);
+
+export function RhythmChart({ days, onOpenDay }) {
+  const preferences = usePreferences();
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.titleRow}>
+        <Text variant="subtitle" role="heading">
+          Daily rhythm
+        </Text>
+        <RhythmLegend />
+      </View>
+      <View style={styles.chart}>
+        <View aria-hidden style={styles.hourAxis}>
+          {listHourLabels(preferences).map((label, index) => (
+            <AxisLabel key={index} align="right">
+              {label}
+            </AxisLabel>
+          ))}
+        </View>
+        {days.map((day) => (
+          <Touchable
+            key={day.date}
+            label={describeDayColumn(day, preferences)}
+            accessibilityHint="Opens this day"
+            pressedScale={0.98}
+            onPress={() => onOpenDay(day.date)}
+            style={styles.column}
+          >
+            <View style={styles.plot}>
+              <RhythmColumn day={day} />
+            </View>
+            <AxisLabel align="center" color={day.isComplete ? undefined : 'primary'}>
+              {format(parseCalendarDate(day.date), 'EEE')}
+            </AxisLabel>
+          </Touchable>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The narrow padding leaves each column 44 points on a 390-point screen.
+  card: { paddingHorizontal: SPACING.sm },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACING.sm,
+  },
+  chart: { flexDirection: 'row' },
+  hourAxis: { height: PLOT_HEIGHT, justifyContent: 'space-between', paddingRight: 2 },
+  column: { flex: 1, minWidth: 0, gap: SPACING.xs },
+  plot: { height: PLOT_HEIGHT, paddingHorizontal: SPACING.xs },
+});

@@ -60,7 +60,13 @@ function createFakeKeepAwake() {
 
 export function createFakeSharing() {
   const sharedFiles = [];
-  return { sharedFiles, shareFile: async (file) => sharedFiles.push(file) };
+  const sharedTexts = [];
+  return {
+    sharedFiles,
+    sharedTexts,
+    shareFile: async (file) => sharedFiles.push(file),
+    shareText: async (message) => sharedTexts.push(message),
+  };
 }
 
 export const createFakeDevice = () => ({

@@ -1,8 +1,6 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { SIGN_IN_CODE } from '../../src/domain/accountSchemas.js';
 
-const MAX_ATTEMPT_COUNT = 5;
-
 /** Stores the address's only valid code, replacing any earlier one. */
 export async function saveSignInCode(database, { email, codeHash, now }) {
   await database.query(
@@ -18,7 +16,7 @@ export async function consumeSignInCode(transaction, { email, codeHash, now }) {
     `UPDATE sign_in_codes SET attempt_count = attempt_count + 1
      WHERE email = $1 AND expires_at > $3 AND attempt_count < $4
      RETURNING code_hash = $2 AS "isMatch"`,
-    [email, codeHash, now, MAX_ATTEMPT_COUNT],
+    [email, codeHash, now, SIGN_IN_CODE.maxAttemptCount],
   );
   if (!rows[0]?.isMatch) {
     return false;

@@ -2,7 +2,12 @@ import * as z from 'zod';
 
 // The forms and the server validate sign-in and invitation input with these schemas.
 
-export const SIGN_IN_CODE = { alphabet: '0123456789', length: 6, lifetimeMinutes: 10 };
+export const SIGN_IN_CODE = {
+  alphabet: '0123456789',
+  length: 6,
+  lifetimeMinutes: 10,
+  maxAttemptCount: 5,
+};
 // The alphabet omits 0, 1, I, L and O, which are easily confused.
 export const INVITATION_CODE = {
   alphabet: '23456789ABCDEFGHJKMNPQRSTUVWXYZ',

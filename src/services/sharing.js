@@ -1,4 +1,5 @@
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 
 // iOS takes a uniform type identifier where Android takes a MIME type.
 const TYPE_IDENTIFIERS = {
@@ -11,4 +12,5 @@ const TYPE_IDENTIFIERS = {
 export const createSharing = () => ({
   shareFile: ({ uri, mimeType, title }) =>
     shareAsync(uri, { mimeType, UTI: TYPE_IDENTIFIERS[mimeType], dialogTitle: title }),
+  shareText: (message) => Share.share({ message }),
 });

@@ -4,6 +4,7 @@ import { createChildStore } from './childStore.js';
 import { createCryStore } from './cryStore.js';
 import { createEntryStore } from './entryStore.js';
 import { createListeningStore } from './listeningStore.js';
+import { createFamilyStore } from './familyStore.js';
 import { createLocaleStore } from './localeStore.js';
 import { createMilestoneStore } from './milestoneStore.js';
 import { createNetworkStore } from './networkStore.js';
@@ -34,6 +35,7 @@ const STORE_FACTORIES = {
   transferStore: createTransferStore,
   accountStore: createAccountStore,
   syncStore: createSyncStore,
+  familyStore: createFamilyStore,
   subscriptionStore: createSubscriptionStore,
   chatStore: createChatStore,
   resetStore: createResetStore,

@@ -15,6 +15,7 @@ import { migrateStorage } from './migrations.js';
 import { createShards } from './shards.js';
 import {
   collectPendingRecords,
+  collectRejectedRecords,
   getAcknowledgedRecords,
   selectWinningRecords,
 } from './syncQueries.js';
@@ -134,6 +135,17 @@ export function createDatabase({ keyValueStorage, clock }) {
       return savedRecord;
     },
 
+    /**
+     * Replaces a listed record with `transformRecord(record)`, with no write in between. Does
+     * nothing when the record is deleted or the result is null.
+     */
+    updateRecord: (collection, id, transformRecord, now = clock.now()) =>
+      writeRecords(collection, 'local', () => {
+        const record = shards.findLoadedRecord(collection, id);
+        const updatedRecord = record && !record.deletedAt && transformRecord(record);
+        return updatedRecord ? [stampRecord(collection, updatedRecord, now)] : [];
+      }),
+
     deleteRecords(collection, records) {
       const deletedAt = clock.now().toISOString();
       const tombstones = records.map(({ id, childId }) => ({
@@ -158,6 +170,9 @@ export function createDatabase({ keyValueStorage, clock }) {
 
     listPendingRecords: (collection, limit = Infinity) =>
       runExclusive(() => collectPendingRecords({ shards, collection, limit })),
+
+    listRejectedRecords: (collection) =>
+      runExclusive(() => collectRejectedRecords({ shards, collection })),
 
     markRecordsSynced: (collection, sentRecords, rejectedRecords = []) =>
       writeRecords(collection, 'remote', () =>

@@ -5,16 +5,26 @@ import { getShardCollection, getShardKey, getShardPeriod, getShardPrefix } from 
 const listDirtyShardKeys = (shards, collection) =>
   shards.dirtyShards.getKeys().filter((shardKey) => getShardCollection(shardKey) === collection);
 
-/** Returns at most `limit` pending records, and unlists each dirty shard that has none. */
+/** Returns at most `limit` pending records, and unlists each dirty shard that is fully synced. */
 export async function collectPendingRecords({ shards, collection, limit }) {
   let pendingRecords = [];
   for (const shardKey of listDirtyShardKeys(shards, collection)) {
-    const shardRecords = (await shards.readShard(shardKey)).filter((record) => record.isPending);
-    if (shardRecords.length === 0) await shards.dirtyShards.removeKeys([shardKey]);
-    pendingRecords = pendingRecords.concat(shardRecords);
+    const shardRecords = await shards.readShard(shardKey);
+    const isDirty = shardRecords.some((record) => record.isPending || record.syncError);
+    if (!isDirty) await shards.dirtyShards.removeKeys([shardKey]);
+    pendingRecords = pendingRecords.concat(shardRecords.filter((record) => record.isPending));
     if (pendingRecords.length >= limit) break;
   }
   return pendingRecords.slice(0, limit);
+}
+
+/** Returns the records that the server refused. Their shards stay in the dirty list. */
+export async function collectRejectedRecords({ shards, collection }) {
+  const recordsByShard = [];
+  for (const shardKey of listDirtyShardKeys(shards, collection)) {
+    recordsByShard.push((await shards.readShard(shardKey)).filter((record) => record.syncError));
+  }
+  return recordsByShard.flat();
 }
 
 /** Returns `sentRecords` without their pending flag. One edited during the upload stays pending. */

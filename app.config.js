@@ -27,7 +27,7 @@ export const createAppConfig = (rootDirectory) => ({
       backgroundImage: `${rootDirectory}/assets/icons/adaptive-background.png`,
       monochromeImage: `${rootDirectory}/assets/icons/adaptive-monochrome.png`,
     },
-    // The system pickers need no storage permission.
+    // The system pickers read no storage. The camera needs the write permission before Android 10.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',

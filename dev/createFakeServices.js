@@ -4,6 +4,7 @@ import { systemClock } from '../src/services/clock.js';
 import { createDatabase } from '../src/services/storage/database.js';
 import { createFakeBilling } from './fakeBilling.js';
 import { createFakeDevice } from './fakeDevice.js';
+import { createFakeDocuments } from './fakeDocuments.js';
 import { createFakeKeyValueStorage, createFakeTokenStorage } from './fakeStorage.js';
 import { createFakeMicrophone } from './fakeMicrophone.js';
 import { createFakeNetwork } from './fakeNetwork.js';
@@ -26,6 +27,7 @@ export function createFakeServices({
     clock,
     createId,
     database: createDatabase({ keyValueStorage, clock }),
+    documents: createFakeDocuments(),
     keyValueStorage,
     microphone: createFakeMicrophone(),
     network: createFakeNetwork(api),

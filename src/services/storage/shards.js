@@ -26,6 +26,8 @@ export function createShards(storage) {
   const moveJournal = createShardKeyList(storage, MOVE_JOURNAL_KEY);
   const recordsByShardKey = new Map();
   const indexes = {};
+  // A rejected write can still have reached the disk, so the next write first rolls it back.
+  const unconfirmedShardKeys = new Set();
 
   /** Returns a Map from record id to `{ shardKey, record }` of its latest loaded copy. */
   const getIndex = (collection) => (indexes[collection] ??= new Map());
@@ -58,7 +60,9 @@ export function createShards(storage) {
     const otherRecords = (await readShard(shardKey)).filter((record) => !ids.has(record.id));
     const shardRecords = sortRecords(collection, [...otherRecords, ...records]);
 
+    unconfirmedShardKeys.add(shardKey);
     await storage.write(shardKey, shardRecords);
+    unconfirmedShardKeys.delete(shardKey);
     recordsByShardKey.set(shardKey, shardRecords);
     for (const record of records) getIndex(collection).set(record.id, { shardKey, record });
   }
@@ -90,6 +94,7 @@ export function createShards(storage) {
       recordsByDestination.get(destinationKey).push(record);
     }
 
+    for (const shardKey of [...unconfirmedShardKeys]) await upsertIntoShard(shardKey, []);
     await dirtyShards.addKeys(pendingShardKeys);
     await moveJournal.addKeys(movedShardKeys);
     for (const [shardKey, shardRecords] of recordsByDestination) {
@@ -105,6 +110,7 @@ export function createShards(storage) {
       if (index.get(record.id)?.shardKey === shardKey) index.delete(record.id);
     }
     recordsByShardKey.delete(shardKey);
+    unconfirmedShardKeys.delete(shardKey);
     await dirtyShards.removeKeys([shardKey]);
     await moveJournal.removeKeys([shardKey]);
   }

@@ -1,0 +1,15 @@
+export const MIN_TEXT_CONTRAST = 4.5;
+
+function getRelativeLuminance(hexColor) {
+  const [red, green, blue] = hexColor.match(/[0-9a-f]{2}/gi).map((hexChannel) => {
+    const channel = parseInt(hexChannel, 16) / 255;
+    return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
+  });
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+}
+
+/** Returns the WCAG contrast ratio of two `#RRGGBB` colors. */
+export function getContrastRatio(firstColor, secondColor) {
+  const luminances = [firstColor, secondColor].map(getRelativeLuminance);
+  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
+}

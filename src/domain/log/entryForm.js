@@ -1,4 +1,4 @@
-import { findLastEntry, isRunningTimer, TIMER_TYPES } from '../entryQueries.js';
+import { findLastEntry, findRunningTimer, isRunningTimer, TIMER_TYPES } from '../entryQueries.js';
 import { MINUTE_MS } from '../time.js';
 import { MEASUREMENTS_BY_TYPE } from './measurements.js';
 import { resolveRepeatedHour } from './repeatedHour.js';
@@ -8,7 +8,7 @@ import { isStaleTimer } from './timers.js';
 const MAX_RECENT_FOODS = 6;
 
 /** Returns the fields with which a new entry starts, so that the usual case needs no input. */
-export function createDraftEntry({ childId, type, entries }) {
+function createDraftEntry({ childId, type, entries }) {
   const lastEntry = findLastEntry(entries, type);
   const defaultsByType = {
     breast: { side: suggestNextSide(entries) },
@@ -16,6 +16,16 @@ export function createDraftEntry({ childId, type, entries }) {
     pumping: { amountMl: lastEntry?.amountMl, side: lastEntry?.side ?? 'both' },
   };
   return { childId, type, ...defaultsByType[type] };
+}
+
+/**
+ * Returns what the sheet opens to log `type`: its running timer, of which a child has only one,
+ * or a draft, which has no id. `startAt` puts the draft on an earlier day, where it is no timer.
+ */
+export function getEntryToOpen({ childId, type, startAt, entries }) {
+  const draftEntry = createDraftEntry({ childId, type, entries });
+  if (!startAt) return findRunningTimer(entries, type) ?? draftEntry;
+  return { ...draftEntry, startAt, endAt: TIMER_TYPES.includes(type) ? startAt : undefined };
 }
 
 /**
@@ -40,12 +50,6 @@ export function createFormValues({ entry, entries, preferences, now }) {
     food: entry.food ?? '',
     note: entry.note ?? '',
   };
-}
-
-/** Returns `draftEntry` moved to `startAt`, an ISO string on an earlier day, where no timer runs. */
-export function backdateDraftEntry(draftEntry, startAt) {
-  const endAt = TIMER_TYPES.includes(draftEntry.type) ? startAt : undefined;
-  return { ...draftEntry, startAt, endAt };
 }
 
 /** Returns the changes that set `field` ('startAt' or 'endAt') to a picker's result. */

@@ -1,16 +1,15 @@
 import { METRIC_PREFERENCES } from '../../../../test/preferences.js';
 import { buildEntry, CHILD_ID } from '../../../../test/records.js';
 import {
-  backdateDraftEntry,
-  createDraftEntry,
   createFormValues,
   getDurationChanges,
+  getEntryToOpen,
   getTimeChanges,
   listRecentFoods,
 } from '../entryForm.js';
 
 const now = new Date('2026-01-10T14:00Z');
-const sleepDraft = createDraftEntry({ childId: CHILD_ID, type: 'sleep', entries: [] });
+const sleepDraft = getEntryToOpen({ childId: CHILD_ID, type: 'sleep', entries: [] });
 
 const getValues = (entry, entries = []) =>
   createFormValues({ entry, entries, preferences: METRIC_PREFERENCES, now });
@@ -21,7 +20,7 @@ test('starts a bottle as a repeat of the last one', () => {
     buildEntry({ type: 'pumping', amountMl: 60 }),
   ];
 
-  const values = getValues(createDraftEntry({ childId: CHILD_ID, type: 'bottle', entries }));
+  const values = getValues(getEntryToOpen({ childId: CHILD_ID, type: 'bottle', entries }));
 
   expect(values).toMatchObject({ numberText: '150', milkKind: 'formula', note: '', startAt: null });
 });
@@ -31,9 +30,15 @@ test('starts a sleep as a timer', () => {
 });
 
 test('starts a sleep on an earlier day as finished', () => {
-  const entry = backdateDraftEntry(sleepDraft, '2026-01-08T12:00:00.000Z');
+  const entry = getEntryToOpen({ ...sleepDraft, startAt: '2026-01-08T12:00:00.000Z', entries: [] });
 
   expect(getValues(entry).isRunning).toBe(false);
+});
+
+test('opens the running timer instead of a second one', () => {
+  const timer = buildEntry({ type: 'sleep', startAt: '2026-01-10T13:00Z' });
+
+  expect(getEntryToOpen({ ...sleepDraft, entries: [timer] })).toBe(timer);
 });
 
 test('requires the end of an expired timer', () => {

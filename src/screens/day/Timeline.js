@@ -1,0 +1,90 @@
+import { format } from 'date-fns/format';
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Text } from '../../components/Text.js';
+import { SPACING, TEXT_STYLES } from '../../constants/theme.js';
+import { useColors } from '../../hooks/useColors.js';
+import { usePreferences } from '../../hooks/usePreferences.js';
+import { ADD_BUTTON_CLEARANCE } from './AddEntryButton.js';
+import { TimelineItem } from './TimelineItem.js';
+
+const AXIS_WIDTH = 46;
+const MARK_HEIGHT = TEXT_STYLES.footnote.lineHeight;
+
+function AxisMark({ top, label, isNow = false }) {
+  const colors = useColors();
+  const lineStyle = isNow
+    ? { height: 2, backgroundColor: colors.activeTab }
+    : { height: 1, backgroundColor: colors.outline };
+
+  return (
+    <View aria-hidden style={[styles.mark, { top: top - MARK_HEIGHT / 2 }]}>
+      <Text
+        variant="footnote"
+        color={isNow ? 'activeTab' : 'onSurfaceVariant'}
+        maxFontSizeMultiplier={1.15}
+        style={styles.markLabel}
+      >
+        {label}
+      </Text>
+      <View style={[styles.fill, lineStyle]} />
+    </View>
+  );
+}
+
+/** Draws a `layout` of computeTimelineLayout, scrolled to now or else to the first entry. */
+export function Timeline({ child, date, layout }) {
+  const { items, hourMarks, nowTop, height } = layout;
+  const hourPattern = usePreferences().uses24HourClock ? 'H:mm' : 'h a';
+  const scrollRef = useRef(null);
+  const [initialOffset, setInitialOffset] = useState(null);
+
+  function handleLayout({ nativeEvent }) {
+    const viewportHeight = nativeEvent.layout.height;
+    if (initialOffset !== null || viewportHeight === 0) return;
+    // The now line goes just above the add button, which leaves most room for the latest entries.
+    const nowOffset = nowTop - viewportHeight + ADD_BUTTON_CLEARANCE + SPACING.xl;
+    setInitialOffset(Math.max(0, nowTop === null ? items[0].top : nowOffset));
+  }
+
+  useEffect(() => {
+    if (initialOffset) scrollRef.current.scrollTo({ y: initialOffset, animated: false });
+  }, [initialOffset]);
+
+  const isClearOfNow = ({ top }) => nowTop === null || Math.abs(top - nowTop) >= MARK_HEIGHT;
+
+  return (
+    <ScrollView ref={scrollRef} onLayout={handleLayout} contentContainerStyle={styles.content}>
+      <View style={{ height, opacity: initialOffset === null ? 0 : 1 }}>
+        {hourMarks.filter(isClearOfNow).map(({ instantMs, top }) => (
+          <AxisMark key={instantMs} top={top} label={format(instantMs, hourPattern)} />
+        ))}
+        {nowTop !== null && <AxisMark top={nowTop} label="Now" isNow />}
+        <View role="list" aria-label="Entries" style={[styles.fill, styles.items]}>
+          {items.map((item) => (
+            <TimelineItem key={item.entry.id} birthDate={child.birthDate} date={date} {...item} />
+          ))}
+        </View>
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    paddingHorizontal: SPACING.md,
+    paddingTop: SPACING.lg,
+    paddingBottom: ADD_BUTTON_CLEARANCE,
+  },
+  fill: { flex: 1 },
+  items: { marginLeft: AXIS_WIDTH },
+  mark: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: MARK_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  markLabel: { width: AXIS_WIDTH },
+});

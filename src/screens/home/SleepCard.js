@@ -1,0 +1,95 @@
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button.js';
+import { Card } from '../../components/Card.js';
+import { Touchable } from '../../components/Touchable.js';
+import { SPACING } from '../../constants/theme.js';
+import { formatDuration, formatTime } from '../../domain/format.js';
+import { getNapStatus } from '../../domain/log/napStatus.js';
+import { findActiveTimer } from '../../domain/log/timers.js';
+import { getMinutesBetween } from '../../domain/time.js';
+import { useNow } from '../../hooks/useNow.js';
+import { usePreferences } from '../../hooks/usePreferences.js';
+import { useOpenEntrySheet } from '../log/useOpenEntrySheet.js';
+import { EmptyNapCard, NapCard } from './NapCard.js';
+import { SleepCounter } from './SleepCounter.js';
+import { useStopTimer } from './useStopTimer.js';
+
+function SleepingContent({ child, timer, now, isCompact }) {
+  const preferences = usePreferences();
+  const { openEntry } = useOpenEntrySheet();
+  const stopTimer = useStopTimer(timer);
+  const minutes = getMinutesBetween(timer.startAt, now);
+  const caption = `Fell asleep at ${formatTime(timer.startAt, preferences)}`;
+
+  return (
+    <>
+      <Touchable
+        label={`Sleeping for ${formatDuration(minutes)}, ${caption}`}
+        pressedScale={0.98}
+        onPress={() => openEntry(timer)}
+      >
+        <SleepCounter
+          label="Sleeping for"
+          minutes={minutes}
+          caption={caption}
+          pose="tired"
+          isEditable
+          isCompact={isCompact}
+        />
+      </Touchable>
+      <Button
+        label={`${child.name} woke up`}
+        icon="weather-sunny"
+        variant="tonal"
+        accent="sleep"
+        onPress={stopTimer}
+      />
+    </>
+  );
+}
+
+function AwakeContent({ child, entries, now, isCompact }) {
+  const preferences = usePreferences();
+  const napStatus = getNapStatus({ child, entries, now });
+
+  if (!napStatus) {
+    return (
+      <>
+        <SleepCounter label="Time awake" pose="happy" isCompact={isCompact} />
+        <EmptyNapCard child={child} />
+      </>
+    );
+  }
+  return (
+    <>
+      <SleepCounter
+        label="Awake for"
+        minutes={napStatus.awakeMinutes}
+        caption={`Woke up at ${formatTime(napStatus.wokeAt, preferences)}`}
+        pose={napStatus.phase === 'overdue' ? 'tired' : 'happy'}
+        isCompact={isCompact}
+      />
+      <NapCard child={child} entries={entries} napStatus={napStatus} />
+    </>
+  );
+}
+
+/** The time asleep with its stop button, or the time awake with the nap window. */
+export function SleepCard({ child, entries, isCompact }) {
+  const now = useNow();
+  const timer = findActiveTimer(entries, 'sleep', now);
+
+  return (
+    <Card style={styles.card}>
+      {timer ? (
+        <SleepingContent child={child} timer={timer} now={now} isCompact={isCompact} />
+      ) : (
+        <AwakeContent child={child} entries={entries} now={now} isCompact={isCompact} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.xs, paddingTop: SPACING.sm },
+});

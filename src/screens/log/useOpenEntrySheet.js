@@ -1,0 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
+
+/** Returns functions that open the entry sheet. `startAt` moves a new entry to an earlier day. */
+export function useOpenEntrySheet() {
+  const navigation = useNavigation();
+  return {
+    openNewEntry: ({ childId, type, startAt }) =>
+      navigation.navigate('LogEntry', { childId, type, startAt }),
+    openEntry: (entry) =>
+      navigation.navigate('LogEntry', { childId: entry.childId, type: entry.type, entry }),
+  };
+}

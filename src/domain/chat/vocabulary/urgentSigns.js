@@ -25,7 +25,8 @@ export const SOFT_SPOT = {
   keywords: `
     soft spot ~~ (bulg*|swollen|swell*|sunk*|sink*|raised|puff*|tense|stick* (out|up)|pop*|push* (out|up)|protrud*|dent*|dip*|caved|domed|poking|tight|full|hard|firm|bump|lump|hollow),
     (bulg*|swollen|swelling|sunken|raised|tense|protruding) ~ (soft spot|top of (her|his|the) head),
-    head (is|looks|seems) ${ADVERBS}(bulging|swollen|puff*|sunken|sticking (up|out))`,
+    head (is|looks|seems) ${ADVERBS}(bulging|swollen|puff*|sunken|sticking (up|out)),
+    dip (on|in) (top of )?(her|his) head ~ (bump|bulg*|raised|deeper|sunk*)`,
   exceptions: matchDenial('bulg*|sunken|swollen'),
 };
 

@@ -1,4 +1,3 @@
-import { createFakeDocuments } from '../dev/fakeDocuments.js';
 import { buildChild, CHILD_ID } from './records.js';
 import { startTestApp } from './startTestApp.js';
 
@@ -7,7 +6,7 @@ export async function startTransferApp({ entries = [], keyValueStorage } = {}) {
   const options = keyValueStorage
     ? { keyValueStorage }
     : { seed: { children: [buildChild()], entries } };
-  const { services, stores } = await startTestApp({ ...options, documents: createFakeDocuments() });
+  const { services, stores } = await startTestApp(options);
   const { getState } = stores.transferStore;
 
   async function pickFiles(...files) {

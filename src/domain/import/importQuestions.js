@@ -1,5 +1,5 @@
 import { listDistinctChildNames, normalizeChildName } from './readTable.js';
-import { DATE_ORDERS, parseTimestamp } from './timestamps.js';
+import { DATE_ORDERS, extractDateText, parseTimestamp } from './timestamps.js';
 
 function hasRowsOfChild({ childNames }, sourceChildName) {
   if (!sourceChildName || childNames.length === 0) return true;
@@ -30,5 +30,6 @@ export function findImportQuestion(tables, { sourceChildName, dateOrderByTableIn
 
   const { fileName, ambiguousDate } = tables[tableIndex];
   const interpretations = DATE_ORDERS.map((dateOrder) => interpretDate(ambiguousDate, dateOrder));
-  return { option: 'dateOrder', tableIndex, fileName, ambiguousDate, interpretations };
+  const dateText = extractDateText(ambiguousDate);
+  return { option: 'dateOrder', tableIndex, fileName, dateText, interpretations };
 }

@@ -15,7 +15,7 @@ const TIMESTAMP_PATTERN = new RegExp(
   `^${DATE_SOURCE}(?:T|,?\\s+|\\sat\\s)${TIME_SOURCE}${OFFSET_SOURCE}$`,
   'i',
 );
-const YEAR_LAST_PATTERN = /^(\d{1,2})[-/.\s]+(\d{1,2})[-/.,\s]+\d/;
+const YEAR_LAST_PATTERN = /^(\d{1,2})[-/.\s]+(\d{1,2})[-/.,\s]+\d+/;
 
 // A spreadsheet stores a time as days since 30 December 1899.
 const SERIAL_PATTERN = /^[45]\d{4}([.,]\d+)?$/;
@@ -31,6 +31,9 @@ export function detectDateOrder(text) {
   if (first > 12) return 'DMY';
   return second > 12 ? 'MDY' : 'ambiguous';
 }
+
+/** Returns "3/2/26" of "3/2/26 9:10 pm". `text` must be a date that has an order. */
+export const extractDateText = (text) => YEAR_LAST_PATTERN.exec(text)[0];
 
 const isMonthName = (text) => Number.isNaN(Number(text));
 

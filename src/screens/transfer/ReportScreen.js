@@ -33,18 +33,7 @@ export function ReportScreen() {
   const hasActivity = days.some(hasLoggedActivity);
 
   const footer = (
-    <ActionFooter
-      label="Share PDF"
-      icon="export-variant"
-      isDisabled={!hasActivity}
-      failureMessage="Couldn’t make the report. Check that your phone has free space, then try again."
-      onPress={() => shareReport({ child, dayCount, preferences })}
-    />
-  );
-
-  return (
-    <Screen header={<ScreenHeader title="Report for the doctor" />} footer={footer}>
-      {childChips}
+    <>
       <ChoiceButtons
         label="Period"
         variant="surface"
@@ -52,6 +41,19 @@ export function ReportScreen() {
         value={dayCount}
         onChange={setDayCount}
       />
+      <ActionFooter
+        label="Share PDF"
+        icon="export-variant"
+        isDisabled={!hasActivity}
+        failureMessage="Couldn’t make the report. Check that your phone has free space, then try again."
+        onPress={() => shareReport({ child, dayCount, preferences })}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={<ScreenHeader title="Report for the doctor" />} footer={footer}>
+      {childChips}
       {!isReady && !hasFailed && <LoadingState message="Opening the log…" />}
       {hasFailed && <ErrorState title="Couldn’t open the log" onRetry={reload} />}
       {hasActivity && <ReportPreview days={days} now={now} />}

@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
@@ -11,6 +11,8 @@ import { RhythmColumn } from './RhythmColumn.js';
 import { RhythmLegend } from './RhythmLegend.js';
 
 const PLOT_HEIGHT = 288;
+// Below this window width, seven 44-point columns and the axis need the screen's margins too.
+const MIN_INSET_WINDOW_WIDTH = 390;
 
 // Seven labels share the width, so they cannot grow. Each column has a text alternative.
 const AxisLabel = ({ color = 'onSurfaceVariant', ...textProps }) => (
@@ -25,9 +27,10 @@ const AxisLabel = ({ color = 'onSurfaceVariant', ...textProps }) => (
 
 export function RhythmChart({ days, onOpenDay }) {
   const preferences = usePreferences();
+  const isFullWidth = useWindowDimensions().width < MIN_INSET_WINDOW_WIDTH;
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isFullWidth && styles.fullWidthCard]}>
       <View style={styles.titleRow}>
         <Text variant="subtitle" role="heading">
           Daily rhythm
@@ -65,17 +68,17 @@ export function RhythmChart({ days, onOpenDay }) {
 }
 
 const styles = StyleSheet.create({
-  // The narrow padding leaves each column 44 points on a 390-point screen.
-  card: { paddingHorizontal: SPACING.sm },
+  card: { paddingHorizontal: 6 },
+  fullWidthCard: { marginHorizontal: -SPACING.lg },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: 10,
   },
   chart: { flexDirection: 'row' },
-  hourAxis: { height: PLOT_HEIGHT, justifyContent: 'space-between', paddingRight: 2 },
-  column: { flex: 1, minWidth: 0, gap: SPACING.xs },
-  plot: { height: PLOT_HEIGHT, paddingHorizontal: SPACING.xs },
+  hourAxis: { height: PLOT_HEIGHT, width: 38, justifyContent: 'space-between' },
+  column: { flex: 1, gap: SPACING.xs },
+  plot: { height: PLOT_HEIGHT, paddingHorizontal: 5 },
 });

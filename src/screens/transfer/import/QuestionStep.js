@@ -12,8 +12,8 @@ const describeChildQuestion = ({ childNames }, child) => ({
   choices: childNames.map((name) => ({ answer: name, label: name })),
 });
 
-const describeDateQuestion = ({ fileName, ambiguousDate, interpretations }) => ({
-  title: `Which day is “${ambiguousDate}”?`,
+const describeDateQuestion = ({ fileName, dateText, interpretations }) => ({
+  title: `Which day is “${dateText}”?`,
   message: `The dates in ${fileName} can be read two ways.`,
   choices: interpretations.map(({ dateOrder, date }) => ({
     answer: dateOrder,

@@ -7,6 +7,7 @@ export const RejectedStep = ({ child, rejectedFiles }) => (
   <ImportFrame footer={<PickFilesButton childId={child.id} />}>
     <EmptyState
       pose="unsure"
+      mascotSize={110}
       title="Let’s try another file"
       message="Nothing was added to the log."
     />

@@ -1,19 +1,23 @@
 import { Card } from '../../../components/Card.js';
+import { EmptyState } from '../../../components/EmptyState.js';
 import { FeatureRow } from '../../../components/FeatureRow.js';
-import { Mascot } from '../../../components/mascot/Mascot.js';
 import { ImportFrame } from './ImportFrame.js';
 import { ImportHistory } from './ImportHistory.js';
 import { PickFilesButton } from './PickFilesButton.js';
 
 const INSTRUCTIONS = [
   {
-    icon: 'numeric-1',
+    icon: 'export-variant',
     title: 'Export from the other app',
     subtitle: 'Save its CSV files to your phone. If you get a zip, tap it in Files to unzip it.',
   },
-  { icon: 'numeric-2', title: 'Choose the files', subtitle: 'You can select several at once.' },
   {
-    icon: 'numeric-3',
+    icon: 'file-multiple-outline',
+    title: 'Choose the files',
+    subtitle: 'You can select several at once.',
+  },
+  {
+    icon: 'eye-check-outline',
     title: 'Check the preview',
     subtitle: 'Nothing is added until you say so, and you can undo it afterwards.',
   },
@@ -27,13 +31,11 @@ export function StartStep({ child, childChips }) {
       }
     >
       {childChips}
-      <Card>
-        <FeatureRow
-          leading={<Mascot pose="happy" size={88} />}
-          title={`Bring ${child.name}’s history along`}
-          subtitle="From Huckleberry, Nara, Baby Tracker, Glow or a Fennlet export."
-        />
-      </Card>
+      <EmptyState
+        mascotSize={110}
+        title={`Bring ${child.name}’s history along`}
+        message="From Huckleberry, Nara, Baby Tracker, Glow or a Fennlet export."
+      />
       <ImportHistory child={child} />
       <Card>
         {INSTRUCTIONS.map((instruction) => (

@@ -1,3 +1,5 @@
+import { MINUTE_MS } from './time.js';
+
 export const FADE_IN_MS = 1500;
 export const FADE_OUT_MS = 10_000;
 
@@ -12,4 +14,11 @@ export function computeFadeGain({ startedAt, deadline, now }) {
   const fadeInGain = clampGain(Math.abs(now - startedAt) / FADE_IN_MS);
   const fadeOutGain = deadline ? clampGain((deadline - now) / FADE_OUT_MS) : 1;
   return fadeInGain * fadeOutGain;
+}
+
+/** Rounds up, so a timer starts at its full length and never reads zero. */
+export function describeTimeLeft({ deadline, now }) {
+  const remainingMs = deadline - now;
+  if (remainingMs <= FADE_OUT_MS) return 'Fading out…';
+  return `Fades out in ${Math.ceil(remainingMs / MINUTE_MS)} min`;
 }

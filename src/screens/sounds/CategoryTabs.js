@@ -1,0 +1,52 @@
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { Chip } from '../../components/Chip.js';
+import { SOUND_CATEGORIES } from '../../constants/soundCatalog.js';
+import { SPACING } from '../../constants/theme.js';
+
+/** A row of categories that keeps the selected one centered. */
+export function CategoryTabs({ selectedId, onSelect }) {
+  const scrollViewRef = useRef(null);
+  const [centerXById, setCenterXById] = useState({});
+  const { width: windowWidth } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
+  const scrollX = Math.max(0, (centerXById[selectedId] ?? 0) - windowWidth / 2);
+
+  useEffect(() => {
+    scrollViewRef.current.scrollTo({ x: scrollX, animated: !isMotionReduced });
+  }, [scrollX, isMotionReduced]);
+
+  function recordLayout(id, { x, width }) {
+    setCenterXById((previous) => ({ ...previous, [id]: x + width / 2 }));
+  }
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      role="tablist"
+      aria-label="Sound categories"
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+      contentContainerStyle={styles.row}
+    >
+      {SOUND_CATEGORIES.map(({ id, title }) => (
+        <View key={id} onLayout={({ nativeEvent }) => recordLayout(id, nativeEvent.layout)}>
+          <Chip
+            role="tab"
+            label={title}
+            variant="surface"
+            isSelected={id === selectedId}
+            onPress={() => onSelect(id)}
+          />
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { marginHorizontal: -SPACING.lg },
+  row: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+});

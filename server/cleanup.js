@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS } from '../src/domain/time.js';
+import { deleteExpiredChatRows } from './chat/cleanup.js';
 import { SESSION_IDLE_TIMEOUT_MS } from './repositories/sessions.js';
 
 const UNREFERENCED_MEDIA_RETENTION_MS = 30 * DAY_MS;
@@ -30,6 +31,7 @@ export async function deleteExpiredRows({ database, clock }) {
     new Date(now - SESSION_IDLE_TIMEOUT_MS),
   ]);
   await deleteUnreferencedMedia(database, now);
+  await deleteExpiredChatRows(database, now);
 }
 
 /** Runs the cleanup every hour until the server closes. */

@@ -5,7 +5,11 @@ import { createFamilyClient } from '../services/sync/familyClient.js';
 import { createPhotoTransfer } from '../services/sync/photoTransfer.js';
 import { readQueue } from '../services/sync/pushRecords.js';
 import { synchronizeRecords } from '../services/sync/synchronizeRecords.js';
-import { readSyncState, removeSyncState, updateSyncState } from '../services/sync/syncState.js';
+import {
+  readSyncState,
+  removeSyncStateIfEmpty,
+  updateSyncState,
+} from '../services/sync/syncState.js';
 import { startSyncTriggers } from './syncTriggers.js';
 
 const INITIAL_STATUS = {
@@ -114,7 +118,11 @@ export function createSyncStore({ services, stores }) {
       await syncPhotos();
     },
 
-    resetSync: () => interruptSync(() => updateSyncState(database, { cursors: {} })),
+    resetSync: () =>
+      interruptSync(async () => {
+        await updateSyncState(database, { cursors: {} });
+        await removeSyncStateIfEmpty(database);
+      }),
 
     /** Whether the phone's records belong to a family other than this GET /family response. */
     async holdsOtherFamily(family) {
@@ -132,11 +140,10 @@ export function createSyncStore({ services, stores }) {
     },
   }));
 
-  // After "Delete all data", whatever is logged next belongs to no family yet.
+  // "Delete all data" removes the records after it has signed out.
   database.subscribe(async ({ collection }) => {
-    if (collection !== 'children' || getAccountStore().isSignedIn) return;
-    const children = await database.listRecords('children', { includeDeleted: true });
-    if (children.length === 0) await removeSyncState(database);
+    if (collection === 'children' && !getAccountStore().isSignedIn)
+      await removeSyncStateIfEmpty(database);
   });
 
   return store;

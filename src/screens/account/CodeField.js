@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { FieldError } from '../../components/FieldError.js';
 import { Text } from '../../components/Text.js';
-import { RADIUS, SPACING } from '../../constants/theme.js';
+import { SPACING } from '../../constants/theme.js';
 import { extractCode } from '../../domain/codeInput.js';
 import { useColors } from '../../hooks/useColors.js';
 
@@ -58,10 +58,10 @@ const styles = StyleSheet.create({
   cells: { flexDirection: 'row', gap: SPACING.xs },
   cell: {
     flex: 1,
-    height: 56,
+    height: 52,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: RADIUS.field,
+    borderRadius: 10,
     borderWidth: 2,
   },
   // iOS delivers no touch to a view whose opacity is 0.01 or less.

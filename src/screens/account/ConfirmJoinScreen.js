@@ -10,6 +10,7 @@ import { useAppStore } from '../../hooks/useAppStore.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { ChildMatchCard, DIFFERENT_CHILD } from './ChildMatchCard.js';
 import { describeAccountError } from './describeAccountError.js';
+import { formatEmail } from './formatEmail.js';
 
 export function ConfirmJoinScreen({ navigation, route }) {
   const { code, inviterEmail, childMatches } = route.params;
@@ -55,7 +56,7 @@ export function ConfirmJoinScreen({ navigation, route }) {
           icon="account-heart-outline"
           accent="breast"
           title="Invited by"
-          subtitle={inviterEmail}
+          subtitle={formatEmail(inviterEmail)}
         />
       </Card>
       {childMatches.map(({ ownChild, familyChildren }) => (

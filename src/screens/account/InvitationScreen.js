@@ -14,6 +14,7 @@ import { formatCode } from '../../domain/codeInput.js';
 import { useAppStore } from '../../hooks/useAppStore.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useServices } from '../../hooks/useServices.js';
+import { formatEmail } from './formatEmail.js';
 
 const VALIDITY_TEXT = `It works once, within ${INVITATION_CODE.lifetimeHours} hours.`;
 
@@ -36,7 +37,7 @@ export function InvitationScreen({ navigation, route }) {
         <EmptyState
           pose="comfort"
           title="They’re in!"
-          message={`${newMember.email} now shares your log.`}
+          message={`${formatEmail(newMember.email)} now shares your log.`}
         />
       </Screen>
     );

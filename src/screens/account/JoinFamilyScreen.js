@@ -73,7 +73,7 @@ export function JoinFamilyScreen({ navigation }) {
           onSubmitEditing={preview.run}
         />
         <Text variant="caption" color="onSurfaceVariant">
-          Nothing is shared until you confirm on the next step.
+          Nothing is shared until you confirm.
         </Text>
       </Card>
       <OfflineBanner message="Joining a family needs a connection." />

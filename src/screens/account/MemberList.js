@@ -6,6 +6,7 @@ import { SettingsRow } from '../../components/SettingsRow.js';
 import { formatFullDate } from '../../domain/format.js';
 import { useAppStore } from '../../hooks/useAppStore.js';
 import { CONNECTION_MESSAGE } from './describeAccountError.js';
+import { formatEmail } from './formatEmail.js';
 
 const ACCENTS = ['primary', 'breast', 'diaper', 'sleep', 'pumping'];
 
@@ -26,7 +27,7 @@ export function MemberList({ members }) {
             key={member.id}
             icon="account-outline"
             accent={ACCENTS[index % ACCENTS.length]}
-            title={member.email}
+            title={formatEmail(member.email)}
             subtitle={
               member.isCurrentAccount ? 'You' : `Since ${formatFullDate(new Date(member.joinedAt))}`
             }
@@ -45,7 +46,7 @@ export function MemberList({ members }) {
       {selectedMember && (
         <ConfirmDialog
           title="Remove this caregiver?"
-          message={`${selectedMember.email} loses access right away, and the log leaves their phone when it next connects. What they logged stays with you.`}
+          message={`${formatEmail(selectedMember.email)} loses access right away, and the log leaves their phone when it next connects. What they logged stays with you.`}
           confirmLabel="Remove"
           failureMessage={CONNECTION_MESSAGE}
           isDestructive

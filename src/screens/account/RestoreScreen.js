@@ -22,7 +22,7 @@ export function RestoreScreen({ navigation }) {
       return (
         <ErrorState
           title="Couldn’t get your log yet"
-          message="It’s safe in your account. Check your connection and we’ll pick up where we left off."
+          message="It’s safe in your account. Check your connection and try again."
           onRetry={retry.run}
         />
       );

@@ -15,7 +15,7 @@ import { OfflineBanner } from './OfflineBanner.js';
 const FIRST_INTRODUCTION = {
   pose: 'happy',
   title: 'Sign in',
-  message: 'Back up your log, share it with family and ask Fen.',
+  message: 'Back up your log, share it with another caregiver and ask Fen your questions.',
 };
 const EXPIRED_INTRODUCTION = {
   pose: 'unsure',
@@ -38,7 +38,7 @@ export function SignInScreen({ navigation }) {
   });
   const errorMessage = email
     ? describeAccountError(submission.error)
-    : 'Enter an email address like name@example.com';
+    : 'Enter a complete email address.';
 
   return (
     <Screen

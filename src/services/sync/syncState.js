@@ -19,4 +19,8 @@ export async function updateSyncState(database, patch) {
   await database.writeValue(VALUE_NAME, { ...(await readSyncState(database)), ...patch });
 }
 
-export const removeSyncState = (database) => database.removeValue(VALUE_NAME);
+/** Detaches a signed-out phone without children, so that its next log can go to any family. */
+export async function removeSyncStateIfEmpty(database) {
+  const children = await database.listRecords('children', { includeDeleted: true });
+  if (children.length === 0) await database.removeValue(VALUE_NAME);
+}

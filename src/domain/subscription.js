@@ -16,13 +16,7 @@ export function getFreeReadsLeft({ freeReadsUsed }) {
   return Math.max(0, FREE_READ_LIMIT - freeReadsUsed);
 }
 
-/** Returns 'active', 'expired' or 'free'. `proExpiresAt` remains set after a subscription ends. */
-export function getSubscriptionStatus(settings, now) {
-  if (hasProAccess(settings, now)) return 'active';
-  return settings.proExpiresAt ? 'expired' : 'free';
-}
-
-/** Returns the settings fields that cache `entitlement`. */
+/** Returns the settings fields that cache `entitlement`. `proExpiresAt` remains set after it ends. */
 export function getProSettings(settings, { isPro, expiresAt }, now) {
   if (expiresAt) return { isPro, proExpiresAt: expiresAt };
   // Play Billing reports no end date, so access that was cached ends at `now`.

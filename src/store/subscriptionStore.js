@@ -5,11 +5,13 @@ import { getProSettings, hasProAccess } from '../domain/subscription.js';
 
 const ENTITLEMENT_VALUE_NAME = 'entitlement';
 
+const getVerificationKey = ({ isPro, receipt }) => JSON.stringify({ isPro, receipt });
+
 export function createSubscriptionStore({ services, stores }) {
   const { api, appState, billing, clock, database } = services;
   // Serializes store queries, so that an earlier result cannot overwrite a later one.
   const entitlementMutex = new Mutex();
-  // `{ receipt, expiresAt }` of the last request that the server answered for this account.
+  // `{ key, expiresAt }` of the last request that the server answered for this account.
   let lastVerification = null;
 
   return createStore((set, get) => {
@@ -38,11 +40,11 @@ export function createSubscriptionStore({ services, stores }) {
         .catch(() => {});
 
     async function verifyReceipt() {
-      const { receipt } = get().entitlement;
-      if (!receipt || !stores.accountStore.getState().isSignedIn) return false;
+      const { entitlement } = get();
+      if (!entitlement.receipt || !stores.accountStore.getState().isSignedIn) return false;
       try {
-        const { data } = await api.put('/entitlement', receipt);
-        lastVerification = { receipt, expiresAt: data.expiresAt };
+        const { data } = await api.put('/entitlement', entitlement.receipt);
+        lastVerification = { key: getVerificationKey(entitlement), expiresAt: data.expiresAt };
         return data.isPro;
       } catch {
         // The next reconnection or return to the foreground retries.
@@ -51,10 +53,10 @@ export function createSubscriptionStore({ services, stores }) {
     }
 
     async function verifyReceiptIfStale() {
-      const { receipt, isPro } = get().entitlement;
-      const hasChanged = JSON.stringify(receipt) !== JSON.stringify(lastVerification?.receipt);
+      const { entitlement } = get();
+      const hasChanged = getVerificationKey(entitlement) !== lastVerification?.key;
       // A Play renewal keeps its purchase token, so only the server's earlier expiry reveals it.
-      const hasRenewed = isPro && new Date(lastVerification?.expiresAt) <= clock.now();
+      const hasRenewed = entitlement.isPro && new Date(lastVerification?.expiresAt) <= clock.now();
       if (hasChanged || hasRenewed) await verifyReceipt();
     }
 

@@ -40,7 +40,7 @@ export function collectNeedEvidence({ child, entries, cryReads = [], now, contex
 
   const dueMinutes = getDueMinutes(child.birthDate, now);
   const ageShares = estimateAgeShares(situation, dueMinutes);
-  const routineShares = estimateRoutineShares({ situation, examples, ageShares });
+  const routineShares = estimateRoutineShares({ situation, examples, ageShares, dueMinutes });
   const answerShares = estimateAnswerShares(situation, cryReads);
   const needPrior = limitPrior(combineShares(routineShares, answerShares));
   return { needPrior, situation, examples, dueMinutes, ageShares, routineShares, answerShares };

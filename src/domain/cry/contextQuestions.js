@@ -3,7 +3,7 @@ const STALE_MINUTES = 6 * 60;
 const HALF_HOUR_MINUTES = 30;
 
 const FEED_OPTIONS = [
-  { minutes: 15, label: 'Just fed' },
+  { minutes: 15, label: '15 min' },
   { minutes: 60, label: '1 h' },
   { minutes: 120, label: '2 h' },
   { minutes: 180, label: '3 h+' },
@@ -21,7 +21,7 @@ export function getContextOptions({ minMinutes, maxMinutes }) {
   return {
     minsSinceFeed: FEED_OPTIONS,
     minsAwake: [
-      { minutes: 5, label: 'Just woke' },
+      { minutes: 5, label: '5 min' },
       createAwakeOption(minMinutes / 2),
       createAwakeOption(minMinutes),
       createAwakeOption(maxMinutes + HALF_HOUR_MINUTES, '+'),

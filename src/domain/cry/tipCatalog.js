@@ -3,7 +3,7 @@
 export const TIPS = {
   breast: {
     title: 'Offer a feed',
-    detail: 'At the breast, somewhere calm',
+    detail: 'At the breast',
     icon: 'mother-nurse',
     accent: 'breast',
     action: { timerType: 'breast' },
@@ -23,14 +23,14 @@ export const TIPS = {
   },
   snack: {
     title: 'Offer some food',
-    detail: 'Soft, and sitting up with you',
+    detail: 'Soft, and sitting upright',
     icon: 'food-apple-outline',
     accent: 'solids',
     action: { entryType: 'solids' },
   },
   infantSleep: {
     title: 'Settle for sleep',
-    detail: 'On the back, in an empty crib',
+    detail: 'On the back, crib empty',
     icon: 'power-sleep',
     accent: 'sleep',
     action: { timerType: 'sleep' },
@@ -51,7 +51,7 @@ export const TIPS = {
   },
   diaper: {
     title: 'Check the diaper',
-    detail: 'And anything tight or too warm',
+    detail: 'Wet, dirty or too tight?',
     icon: 'diaper-outline',
     accent: 'diaper',
     action: { entryType: 'diaper' },

@@ -41,10 +41,11 @@ export function getDueMinutes(birthDate, now) {
 
 /** Returns the share of each care need that any child of this age would have in `situation`. */
 export function estimateAgeShares({ minsSinceFeed, minsAwake, minsSinceDiaper }, dueMinutes) {
+  const hungry = getUrgency((minsSinceFeed ?? UNKNOWN_FEED_MINUTES) / dueMinutes.hungry, 3);
+  const tired = getUrgency(getDueFraction(minsAwake, dueMinutes.tired), 2);
   const diaperUrgency = getUrgency(getDueFraction(minsSinceDiaper, dueMinutes.discomfort), 1.5);
-  return normalizeWeights({
-    hungry: getUrgency((minsSinceFeed ?? UNKNOWN_FEED_MINUTES) / dueMinutes.hungry, 3),
-    tired: getUrgency(getDueFraction(minsAwake, dueMinutes.tired), 2),
-    discomfort: DIAPER_URGENCY_SCALE * diaperUrgency,
-  });
+  // Many families log no diapers, so an unknown diaper never leads, even by elimination.
+  const maxDiaperUrgency = minsSinceDiaper === null ? Math.max(hungry, tired) : Infinity;
+  const discomfort = DIAPER_URGENCY_SCALE * Math.min(diaperUrgency, maxDiaperUrgency);
+  return normalizeWeights({ hungry, tired, discomfort });
 }

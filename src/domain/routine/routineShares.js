@@ -13,14 +13,19 @@ const HALF_LIFE_DAYS = 21;
 const HALF_WEIGHT_EXAMPLE_COUNT = 25;
 
 // Each kernel refines the previous estimate, which counts as `priorWeight` identical examples.
-// An unusual situation therefore falls back to loosely similar ones, and then to the age.
 const KERNELS = [
   { squaredBandwidth: 4, priorWeight: 2 },
   { squaredBandwidth: 1, priorWeight: 1 },
 ];
 
+// However many examples there are, they say little about a situation this far from all of them.
+const HALF_COVERAGE_SQUARED_DISTANCE = 3.5;
+
 // Below one third, so that a need never leads because it is unknown.
 const MAX_UNKNOWN_SHARE = 0.3;
+
+// Just below 1: the routine keeps its order, and an overdue need's context factor can reverse it.
+const MIN_DUE_TO_DISCOMFORT_RATIO = 0.99;
 
 const sumShares = (shares, needs) => needs.reduce((sum, need) => sum + shares[need], 0);
 
@@ -40,16 +45,20 @@ function reserveUnknownShares(shares, ageShares, situation) {
   return normalizeWeights(result);
 }
 
-/** Returns the share of each care need among the actions that followed situations like this one. */
-export function estimateRoutineShares({ situation, examples, ageShares }) {
-  const historyWeight = examples.length / (examples.length + HALF_WEIGHT_EXAMPLE_COUNT);
-  const neighbors = examples.map((example) => ({
-    need: example.need,
-    squaredDistance: getSquaredDistance(situation, example.situation),
-    weight:
-      historyWeight * getRecencyWeight(situation.timeMs - example.situation.timeMs, HALF_LIFE_DAYS),
-  }));
+/**
+ * A diaper is often changed on the way to a feed or a sleep. A routine that puts the change first
+ * therefore cannot tell discomfort from a feed or a sleep that is due.
+ */
+function raiseDueNeed(shares, situation, dueMinutes) {
+  const [dueNeed] = ['hungry', 'tired']
+    .filter((need) => situation[CONTEXT_FIELD_BY_NEED[need]] > dueMinutes[need])
+    .sort((first, second) => shares[second] - shares[first]);
+  if (!dueNeed) return shares;
+  const dueShare = Math.max(shares[dueNeed], MIN_DUE_TO_DISCOMFORT_RATIO * shares.discomfort);
+  return normalizeWeights({ ...shares, [dueNeed]: dueShare });
+}
 
+function applyKernels(neighbors, ageShares) {
   let shares = ageShares;
   for (const { squaredBandwidth, priorWeight } of KERNELS) {
     const votes = {};
@@ -59,5 +68,30 @@ export function estimateRoutineShares({ situation, examples, ageShares }) {
     }
     shares = normalizeWeights(votes);
   }
-  return reserveUnknownShares(shares, ageShares, situation);
+  return shares;
+}
+
+/** Returns about 1 when some example is near, and about 0 when even the nearest one is far. */
+function getCoverage(neighbors) {
+  const minSquaredDistance = Math.min(...neighbors.map((neighbor) => neighbor.squaredDistance));
+  return 1 / (1 + (minSquaredDistance / HALF_COVERAGE_SQUARED_DISTANCE) ** 4);
+}
+
+/** Returns the share of each care need among the actions that followed situations like this one. */
+export function estimateRoutineShares({ situation, examples, ageShares, dueMinutes }) {
+  const historyWeight = examples.length / (examples.length + HALF_WEIGHT_EXAMPLE_COUNT);
+  const neighbors = examples.map((example) => ({
+    need: example.need,
+    squaredDistance: getSquaredDistance(situation, example.situation),
+    weight:
+      historyWeight * getRecencyWeight(situation.timeMs - example.situation.timeMs, HALF_LIFE_DAYS),
+  }));
+
+  const kernelShares = applyKernels(neighbors, ageShares);
+  const coverage = getCoverage(neighbors);
+  const shares = {};
+  for (const need of CARE_NEEDS) {
+    shares[need] = coverage * kernelShares[need] + (1 - coverage) * ageShares[need];
+  }
+  return reserveUnknownShares(raiseDueNeed(shares, situation, dueMinutes), ageShares, situation);
 }

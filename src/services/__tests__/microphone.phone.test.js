@@ -12,13 +12,13 @@ jest.mock('expo-audio', () => {
 
 const { AudioStream, getPermissions } = jest.mocked(AudioModule);
 
-/** The mock has no file recording methods, so a call to one would throw. */
 function mockStream() {
   const listenersByEvent = new Map();
   const stream = {
     start: jest.fn(async () => {}),
     stop: jest.fn(),
     release: jest.fn(),
+    startFileRecordingAsync: jest.fn(),
     addListener(eventName, listener) {
       listenersByEvent.set(eventName, listener);
       return { remove: () => listenersByEvent.delete(eventName) };
@@ -78,6 +78,16 @@ test('delivers no buffer after stopping', async () => {
 
   expect(stream.stop).toHaveBeenCalled();
   expect(onBuffer).not.toHaveBeenCalled();
+});
+
+test('records no audio to a file', async () => {
+  const stream = mockStream();
+  const stopStream = await createMicrophone().startStream(jest.fn());
+
+  stream.emitBuffer(BUFFER);
+  stopStream();
+
+  expect(stream.startFileRecordingAsync).not.toHaveBeenCalled();
 });
 
 test('releases a stream that fails to start', async () => {

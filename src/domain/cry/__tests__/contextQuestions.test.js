@@ -14,9 +14,9 @@ test.each([
 });
 
 test.each([
-  [0, ['Just woke', '30 min', '1 h', '1½ h+']],
-  [4, ['Just woke', '1 h', '1½ h', '3 h+']],
-  [14, ['Just woke', '2 h', '4 h', '6½ h+']],
+  [0, ['5 min', '30 min', '1 h', '1½ h+']],
+  [4, ['5 min', '1 h', '1½ h', '3 h+']],
+  [14, ['5 min', '2 h', '4 h', '6½ h+']],
 ])('the awake options at %i months are %j', (ageMonths, expectedLabels) => {
   const wakeWindow = getWakeWindow(toCalendarDate(subMonths(NOW, ageMonths)), NOW);
 

@@ -36,6 +36,7 @@ function parseQuantity(text) {
 /** A unit in `text`, as in "3.5oz", overrides `defaultUnit`. */
 export function parseVolumeMl(text, { defaultUnit, hasDigitGrouping = true }) {
   const { value, unit } = parseQuantity(text);
+  if (value === 0) return 0;
   const unitVolume = VOLUME_UNITS.get(unit || normalizeUnit(defaultUnit));
   if (!unitVolume) throw new SkippedRowError('invalidUnit', text);
   const isGrouped = hasDigitGrouping && unitVolume === 'ml' && GROUPED_ML_PATTERN.test(text);

@@ -8,6 +8,7 @@ const DURATION = { round: (minutes) => Math.round(minutes), format: formatDurati
 const COUNT = {
   round: (count) => roundToStep(count, 0.1),
   format: (count, preferences) => formatDecimal(count, 1, preferences),
+  decreaseWord: 'fewer',
 };
 const VOLUME = {
   round: (amountMl, { unitVolume }) =>
@@ -31,13 +32,6 @@ const METRICS = [
   },
   { key: 'feedCount', label: 'Feeds a day', entryType: 'breast', isLogged: hasFeeds, ...COUNT },
   {
-    key: 'longestSleepMinutes',
-    label: 'Longest stretch',
-    entryType: 'sleep',
-    isLogged: hasSleep,
-    ...DURATION,
-  },
-  {
     key: 'diaperCount',
     label: 'Diapers a day',
     entryType: 'diaper',
@@ -46,10 +40,17 @@ const METRICS = [
   },
   {
     key: 'bottleMl',
-    label: 'Bottle milk a day',
+    label: 'Bottle milk',
     entryType: 'bottle',
     isLogged: hasFeeds,
     ...VOLUME,
+  },
+  {
+    key: 'longestSleepMinutes',
+    label: 'Longest stretch',
+    entryType: 'sleep',
+    isLogged: hasSleep,
+    ...DURATION,
   },
 ];
 
@@ -60,9 +61,9 @@ function computeAverage(metric, days, preferences) {
   return total === 0 ? null : metric.round(total / loggedDays.length, preferences);
 }
 
-function describeChange(metric, difference, preferences) {
+function describeChange({ format, decreaseWord = 'less' }, difference, preferences) {
   if (difference === 0) return 'No change';
-  return `${metric.format(Math.abs(difference), preferences)} ${difference > 0 ? 'more' : 'less'}`;
+  return `${format(Math.abs(difference), preferences)} ${difference > 0 ? 'more' : decreaseWord}`;
 }
 
 /**

@@ -10,7 +10,9 @@ export function useChildChoice() {
   const children = useAppStore('childStore', (state) => state.children);
   const activeChild = useActiveChild();
   const [chosenChildId, setChosenChildId] = useState(null);
-  const child = useChild(chosenChildId) ?? activeChild;
+  // When a sync deletes the last child, the screen still renders while it closes.
+  const [initialChild] = useState(activeChild);
+  const child = useChild(chosenChildId) ?? activeChild ?? initialChild;
 
   const childChips = children.length > 1 && (
     <View role="radiogroup" aria-label="Child" style={styles.chips}>

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
-import { SPACING } from '../../constants/theme.js';
+import { SPACING, TEXT_STYLES } from '../../constants/theme.js';
 import { parseCalendarDate } from '../../domain/time.js';
 import { describeDayColumn, listHourLabels } from '../../domain/week/chartText.js';
 import { usePreferences } from '../../hooks/usePreferences.js';
@@ -11,6 +11,7 @@ import { RhythmColumn } from './RhythmColumn.js';
 import { RhythmLegend } from './RhythmLegend.js';
 
 const PLOT_HEIGHT = 288;
+const LABEL_HEIGHT = TEXT_STYLES.footnote.lineHeight;
 // Below this window width, seven 44-point columns and the axis need the screen's margins too.
 const MIN_INSET_WINDOW_WIDTH = 390;
 
@@ -78,7 +79,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
   },
   chart: { flexDirection: 'row' },
-  hourAxis: { height: PLOT_HEIGHT, width: 38, justifyContent: 'space-between' },
+  // Half a line at each end centers every label on its hour.
+  hourAxis: {
+    width: 38,
+    height: PLOT_HEIGHT + LABEL_HEIGHT,
+    marginTop: -LABEL_HEIGHT / 2,
+    justifyContent: 'space-between',
+  },
   column: { flex: 1, gap: SPACING.xs },
   plot: { height: PLOT_HEIGHT, paddingHorizontal: 5 },
 });

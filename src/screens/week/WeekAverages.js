@@ -25,7 +25,7 @@ export function WeekAverages({ days, previousDays }) {
       ))}
       <Text variant="caption" color="onSurfaceVariant" align="center" style={styles.explanation}>
         {averages.length > 0
-          ? 'Compared with the week before. Today and days you didn’t log are left out.'
+          ? 'Daily averages, against the week before. Today and days you didn’t log are left out.'
           : 'Averages appear after the first full day.'}
       </Text>
     </View>

@@ -44,3 +44,10 @@ test('skips growth', () => {
   ]);
   expect(listSkipReasons(result)).toEqual(['unsupportedType']);
 });
+
+test('does not read another timed activity as sleep', () => {
+  const lines = ['Begin time,End time,Side', `${TIME},${TIME},Left`];
+  expect(() => parseLines(lines, { fileName: 'glow_feed.csv' })).toThrow(
+    'doesn’t know the columns',
+  );
+});

@@ -18,6 +18,7 @@ test.each([
     'Feed,2026-02-10 20:30,2026-02-10 20:42,00:12,00:12R,Breast,00:00L,',
     { side: 'right' },
   ],
+  ['a side by its suffix', 'Feed,2026-02-10 20:30,,,00:12L,Breast,,', { side: 'left' }],
   [
     'a breast feed without End as finished',
     'Feed,2026-02-10 20:30,,,,Breast,,',
@@ -51,6 +52,7 @@ test.each([
     'Pump,2026-02-10 09:00,,00:15,45ml,,50ml,',
     { type: 'pumping', amountMl: 95, endAt: '2026-02-10T09:15:00.000Z' },
   ],
+  ['an amount of 0 without a unit', 'Pump,2026-02-10 09:00,,,0,,50ml,', { amountMl: 50 }],
   ['solids', 'Solids,2026-02-10 12:00,,,Pear,,LOVED,', { type: 'solids', food: 'Pear' }],
   ['a temperature in °F', 'Temp,2026-02-10 12:00,,,100.4°F,,,', { tempC: 38 }],
   ['a row shorter than the header', 'Diaper,2026-02-10 16:40', { type: 'diaper' }],

@@ -42,15 +42,20 @@ function rejectGrowth() {
   throw new SkippedRowError('unsupportedType', 'Growth');
 }
 
-const createLayout = ({ timeColumns, otherColumns = [], readDraft }) => ({
+// A file of another timed activity would have these two columns and more.
+const isSleepFile = ({ header, fileName }) =>
+  /sleep/i.test(fileName) || header.namedColumnCount === 2;
+
+const createLayout = ({ timeColumns, otherColumns = [], matchesFile, readDraft }) => ({
   appName: 'Glow',
   requiredColumns: [...timeColumns, ...otherColumns],
+  matchesFile,
   timeColumns,
   readRow: (row) => [readDraft(row)],
 });
 
 export const GLOW_LAYOUTS = [
-  { timeColumns: ['Begin time', 'End time'], readDraft: readSleep },
+  { timeColumns: ['Begin time', 'End time'], matchesFile: isSleepFile, readDraft: readSleep },
   { timeColumns: ['Diaper time'], otherColumns: ['In the diaper'], readDraft: readDiaper },
   {
     timeColumns: ['Time of feeding'],

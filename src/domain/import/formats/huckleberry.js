@@ -14,6 +14,7 @@ import {
 
 // "00:13R" is 13 minutes on the right side.
 const DURATION_PATTERN = /^(\d{1,2}):(\d\d)(?::\d\d)?\s*[LR]?$/i;
+const SIDE_COLUMNS = ['Start Condition', 'End Condition'];
 
 function readDurationMs(row, columnName) {
   const text = row.getCell(columnName);
@@ -23,9 +24,14 @@ function readDurationMs(row, columnName) {
   return (Number(match[1]) * 60 + Number(match[2])) * MINUTE_MS;
 }
 
+function readSideDurationMs(row, sideSuffix) {
+  const columnName = SIDE_COLUMNS.find((name) => row.getKeyword(name).endsWith(sideSuffix));
+  return columnName && readDurationMs(row, columnName);
+}
+
 const readBreastFeed = (row) => ({
   type: 'breast',
-  side: inferSide(readDurationMs(row, 'End Condition'), readDurationMs(row, 'Start Condition')),
+  side: inferSide(readSideDurationMs(row, 'l'), readSideDurationMs(row, 'r')),
 });
 
 const readBottleFeed = (row) => ({

@@ -1,29 +1,25 @@
-import { createStore } from 'zustand/vanilla';
+import { createFakeClock } from '../dev/fakeDevice.js';
+import { createNoticeStore } from '../src/store/noticeStore.js';
 import { createSoundStore } from '../src/store/soundStore.js';
+import { openDatabase } from './openDatabase.js';
 
-function createValueDatabase() {
-  const valuesByName = new Map();
-  return {
-    readValue: async (name) => valuesByName.get(name) ?? null,
-    writeValue: async (name, value) => valuesByName.set(name, value),
-  };
-}
-
-/** Returns a loaded and started soundStore whose clock moves only through `advanceClock`. */
-export async function startSoundStore({ soundPlayer, database = createValueDatabase() }) {
-  let nowMs = Date.parse('2027-01-09T02:00:00.000Z');
-  const clock = { now: () => new Date(nowMs) };
-  const showNotice = jest.fn();
+/** Starts a soundStore. Passing the same `keyValueStorage` again simulates a relaunch. */
+export async function startSoundStore({ soundPlayer, keyValueStorage }) {
+  const clock = createFakeClock('2026-01-09T02:00:00Z');
+  const database = await openDatabase(keyValueStorage, clock);
+  const noticeStore = createNoticeStore();
   const store = createSoundStore({
     services: { clock, database, soundPlayer },
-    stores: { noticeStore: createStore(() => ({ showNotice })) },
+    stores: { noticeStore },
   });
-  await store.getState().load();
-  const stopStore = store.getState().start();
+  const actions = store.getState();
+  await actions.load();
 
-  function advanceClock(durationMs) {
-    nowMs += durationMs;
-  }
-
-  return { store, actions: store.getState(), database, showNotice, advanceClock, stopStore };
+  return {
+    store,
+    actions,
+    stopStore: actions.start(),
+    advanceClock: (durationMs) => clock.setTime(clock.now().getTime() + durationMs),
+    getNoticeText: () => noticeStore.getState().notice?.text,
+  };
 }

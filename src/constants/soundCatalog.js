@@ -7,52 +7,62 @@ export const SOUND_CATEGORIES = [
   { id: 'ambient', title: 'Ambient' },
 ];
 
+// A row is [id, title, description, icon, hue].
 // `icon` is a MaterialCommunityIcons name. `hue` is a key of SOUND_TILE_GRADIENTS.
 const TRACKS_BY_CATEGORY = {
   noise: [
-    { id: 'white-noise', title: 'White noise', icon: 'waveform', hue: 'slate' },
-    { id: 'pink-noise', title: 'Pink noise', icon: 'blur', hue: 'rose' },
-    { id: 'brown-noise', title: 'Brown noise', icon: 'sine-wave', hue: 'amber' },
-    { id: 'green-noise', title: 'Green noise', icon: 'leaf', hue: 'green' },
+    ['white-noise', 'White noise', 'A bright, steady hiss', 'waveform', 'slate'],
+    ['pink-noise', 'Pink noise', 'Soft and even', 'blur', 'rose'],
+    ['brown-noise', 'Brown noise', 'Deep and warm', 'sine-wave', 'amber'],
+    ['green-noise', 'Green noise', 'A mellow rush', 'leaf', 'green'],
   ],
   womb: [
-    { id: 'womb', title: 'In the womb', icon: 'human-pregnant', hue: 'rust' },
-    { id: 'heartbeat', title: 'Heartbeat', icon: 'heart-pulse', hue: 'rose' },
-    { id: 'shushing', title: 'Shushing', icon: 'account-voice', hue: 'violet' },
-    { id: 'breathing', title: 'Calm breathing', icon: 'sleep', hue: 'teal' },
+    ['womb', 'In the womb', 'A familiar whoosh', 'human-pregnant', 'rust'],
+    ['heartbeat', 'Heartbeat', 'Slow and steady', 'heart-pulse', 'rose'],
+    ['shushing', 'Shushing', 'A long, gentle shhh', 'account-voice', 'violet'],
+    ['breathing', 'Calm breathing', 'Someone close by', 'sleep', 'teal'],
   ],
   lullaby: [
-    { id: 'brahms-lullaby', title: 'Brahms’ Lullaby', icon: 'weather-night', hue: 'violet' },
-    { id: 'twinkle-twinkle', title: 'Twinkle, Twinkle', icon: 'star-outline', hue: 'amber' },
-    { id: 'rock-a-bye-baby', title: 'Rock-a-bye Baby', icon: 'cradle-outline', hue: 'rose' },
-    { id: 'frere-jacques', title: 'Frère Jacques', icon: 'bell-outline', hue: 'blue' },
+    ['brahms-lullaby', 'Brahms’ Lullaby', 'A music box waltz', 'weather-night', 'violet'],
+    ['twinkle-twinkle', 'Twinkle, Twinkle', 'For your little star', 'star-outline', 'amber'],
+    ['rock-a-bye-baby', 'Rock-a-bye Baby', 'Slow and swaying', 'cradle-outline', 'rose'],
+    ['frere-jacques', 'Frère Jacques', 'Soft morning bells', 'bell-outline', 'blue'],
   ],
   nature: [
-    { id: 'rain', title: 'Soft rain', icon: 'weather-pouring', hue: 'blue' },
-    { id: 'waves', title: 'Ocean waves', icon: 'waves', hue: 'teal' },
-    { id: 'stream', title: 'Little stream', icon: 'water-outline', hue: 'green' },
-    { id: 'wind', title: 'Night wind', icon: 'weather-windy', hue: 'violet' },
-    { id: 'campfire', title: 'Campfire', icon: 'campfire', hue: 'rust' },
-    { id: 'waterfall', title: 'Waterfall', icon: 'waterfall', hue: 'slate' },
+    ['rain', 'Soft rain', 'Drops on the leaves', 'weather-pouring', 'blue'],
+    ['waves', 'Ocean waves', 'Rolling in and out', 'waves', 'teal'],
+    ['stream', 'Little stream', 'Water over pebbles', 'water-outline', 'green'],
+    ['wind', 'Night wind', 'A slow, low breeze', 'weather-windy', 'violet'],
+    ['campfire', 'Campfire', 'A quiet crackle', 'campfire', 'rust'],
+    ['waterfall', 'Waterfall', 'A full, steady pour', 'waterfall', 'slate'],
   ],
   animal: [
-    { id: 'purring', title: 'Purring cat', icon: 'cat', hue: 'amber' },
-    { id: 'crickets', title: 'Crickets', icon: 'grass', hue: 'violet' },
-    { id: 'birds', title: 'Morning birds', icon: 'bird', hue: 'blue' },
-    { id: 'frogs', title: 'Frog pond', icon: 'spa-outline', hue: 'green' },
+    ['purring', 'Purring cat', 'A cozy rumble', 'cat', 'amber'],
+    ['crickets', 'Crickets', 'A summer evening', 'grass', 'violet'],
+    ['birds', 'Morning birds', 'Song in the garden', 'bird', 'blue'],
+    ['frogs', 'Frog pond', 'Croaks at dusk', 'spa-outline', 'green'],
   ],
   ambient: [
-    { id: 'fan', title: 'Fan', icon: 'fan', hue: 'teal' },
-    { id: 'vacuum', title: 'Vacuum cleaner', icon: 'vacuum-outline', hue: 'violet' },
-    { id: 'car', title: 'Car ride', icon: 'car-side', hue: 'rust' },
-    { id: 'train', title: 'Night train', icon: 'train', hue: 'blue' },
-    { id: 'hair-dryer', title: 'Hair dryer', icon: 'hair-dryer-outline', hue: 'rose' },
-    { id: 'washing-machine', title: 'Washing machine', icon: 'washing-machine', hue: 'slate' },
+    ['fan', 'Fan', 'A soft whir', 'fan', 'teal'],
+    ['vacuum', 'Vacuum cleaner', 'A steady drone', 'vacuum-outline', 'violet'],
+    ['car', 'Car ride', 'The hum of the road', 'car-side', 'rust'],
+    ['train', 'Night train', 'Clickety-clack', 'train', 'blue'],
+    ['hair-dryer', 'Hair dryer', 'Warm, rushing air', 'hair-dryer-outline', 'rose'],
+    ['washing-machine', 'Washing machine', 'A rhythmic slosh', 'washing-machine', 'slate'],
   ],
 };
 
 export const SOUND_TRACKS = Object.entries(TRACKS_BY_CATEGORY).flatMap(([category, tracks]) =>
-  tracks.map((track) => ({ ...track, category, assetFile: `${track.id}.wav`, loopable: true })),
+  tracks.map(([id, title, description, icon, hue]) => ({
+    id,
+    category,
+    title,
+    description,
+    icon,
+    hue,
+    assetFile: `${id}.wav`,
+    loopable: true,
+  })),
 );
 
 export const findSoundTrack = (trackId) => SOUND_TRACKS.find((track) => track.id === trackId);

@@ -14,7 +14,7 @@ const PLAYER_OPTIONS = {
   updateInterval: 200,
   // Otherwise iOS deactivates the session 100 ms after pause(), which ends a microphone stream.
   keepAudioSessionActive: true,
-  // External playback hands the file to an AirPlay receiver, which does not loop it.
+  // Looping breaks when external playback hands the file to an AirPlay receiver.
   allowsExternalPlayback: false,
 };
 

@@ -5,12 +5,16 @@ import { Chip } from '../../components/Chip.js';
 import { SOUND_CATEGORIES } from '../../constants/soundCatalog.js';
 import { SPACING } from '../../constants/theme.js';
 
+// The partly visible tab shows that the row scrolls.
+const VISIBLE_TAB_COUNT = 4.5;
+
 /** A row of categories that keeps the selected one centered. */
 export function CategoryTabs({ selectedId, onSelect }) {
   const scrollViewRef = useRef(null);
   const [centerXById, setCenterXById] = useState({});
   const { width: windowWidth } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
+  const minTabWidth = (windowWidth - SPACING.lg) / VISIBLE_TAB_COUNT - SPACING.sm;
   const scrollX = Math.max(0, (centerXById[selectedId] ?? 0) - windowWidth / 2);
 
   useEffect(() => {
@@ -39,6 +43,7 @@ export function CategoryTabs({ selectedId, onSelect }) {
             variant="surface"
             isSelected={id === selectedId}
             onPress={() => onSelect(id)}
+            style={[styles.tab, { minWidth: minTabWidth }]}
           />
         </View>
       ))}
@@ -48,5 +53,6 @@ export function CategoryTabs({ selectedId, onSelect }) {
 
 const styles = StyleSheet.create({
   scrollView: { marginHorizontal: -SPACING.lg },
+  tab: { paddingHorizontal: SPACING.md },
   row: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
 });

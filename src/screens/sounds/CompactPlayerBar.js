@@ -25,7 +25,7 @@ export function CompactPlayerBar({ onOpen }) {
         onPress={() => onOpen()}
         style={styles.summary}
       >
-        <TrackSummary badgeSize={40} />
+        <TrackSummary />
       </Touchable>
       <IconButton icon="stop" label="Stop sound" variant="muted" onPress={stopPlayback} />
       <PlayPauseButton />

@@ -11,7 +11,7 @@ export function NowPlayingCard() {
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <TrackSummary badgeSize={44} />
+        <TrackSummary />
         <SpeakerButton />
         <PlayPauseButton size={56} />
       </View>

@@ -26,7 +26,7 @@ export function SoundSafetyNote() {
         icon="arrow-expand-horizontal"
         accent="sleep"
         title="Keep the phone 2 m from your baby"
-        subtitle="That’s about 7 feet, and never in the crib. The same goes for a speaker."
+        subtitle="That’s about 7 feet. Never put a phone or speaker in the crib."
       />
       <FeatureRow
         icon="volume-medium"

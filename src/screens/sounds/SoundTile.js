@@ -13,8 +13,8 @@ import { PlayingIndicator } from './PlayingIndicator.js';
 const GRADIENT_START = { x: 0.2, y: 0 };
 const GRADIENT_END = { x: 0.8, y: 1 };
 const WAVE_PATH = 'M0 20C18 6 36 0 56 4C80 9 96 26 124 24C144 23 160 15 172 8V52H0Z';
-const TILE_HEIGHT = 122;
-const SHORT_TILE_HEIGHT = 100;
+// Above this scale, a long word no longer fits the width of a tile.
+const MAX_TITLE_FONT_SCALE = 1.5;
 
 export function SoundTile({ track }) {
   const { colors, dark: isNight } = useTheme();
@@ -29,7 +29,7 @@ export function SoundTile({ track }) {
     <Touchable
       label={isSelected ? `${track.title}, ${status}` : track.title}
       onPress={() => toggleTrack(track.id)}
-      style={[styles.tile, { minHeight: isShortScreen ? SHORT_TILE_HEIGHT : TILE_HEIGHT }]}
+      style={styles.tile}
     >
       <LinearGradient
         colors={SOUND_TILE_GRADIENTS[track.hue][isNight ? 'night' : 'day']}
@@ -37,7 +37,7 @@ export function SoundTile({ track }) {
         end={GRADIENT_END}
         style={styles.background}
       >
-        <Svg width="100%" height={52} viewBox="0 0 172 52" preserveAspectRatio="none">
+        <Svg width="100%" height="45%" viewBox="0 0 172 52" preserveAspectRatio="none">
           <Path d={WAVE_PATH} fill={colors.translucentWhite} opacity={isNight ? 0.5 : 1} />
         </Svg>
       </LinearGradient>
@@ -47,16 +47,20 @@ export function SoundTile({ track }) {
         {status === 'playing' && <PlayingIndicator />}
         {status === 'paused' && <Icon name="play" color="primary" />}
       </View>
-      <Text variant="subtitle" maxFontSizeMultiplier={1.5}>
-        {track.title}
-      </Text>
+      <View>
+        <Text variant="subtitle" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
+          {track.title}
+        </Text>
+        {!isShortScreen && <Text variant="footnote">{track.description}</Text>}
+      </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   tile: {
-    flexGrow: 1,
+    flex: 1,
+    minHeight: 100,
     justifyContent: 'space-between',
     gap: SPACING.sm,
     padding: 14,

@@ -1,12 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconBadge } from '../../components/IconBadge.js';
 import { Text } from '../../components/Text.js';
+import { describeTimeLeft } from '../../domain/soundFade.js';
 import { useAppStore } from '../../hooks/useAppStore.js';
 import { useNow } from '../../hooks/useNow.js';
-import { describeTimeLeft } from '../../domain/soundFade.js';
 import { useCurrentTrack } from './useCurrentTrack.js';
 
-// The summary shares one row with two buttons.
+// The summary shares one row with two buttons, which limits the room for its text.
+const MIN_WINDOW_WIDTH_FOR_BADGE = 375;
 const MAX_SUMMARY_FONT_SCALE = 1.2;
 const COUNTDOWN_INTERVAL_MS = 1000;
 
@@ -24,14 +25,16 @@ function TimeLeft({ deadline }) {
 }
 
 /** The current track's icon, title and playback status. */
-export function TrackSummary({ badgeSize }) {
+export function TrackSummary() {
   const track = useCurrentTrack();
   const status = useAppStore('soundStore', (state) => state.status);
   const deadline = useAppStore('soundStore', (state) => state.deadline);
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForBadge = width / fontScale >= MIN_WINDOW_WIDTH_FOR_BADGE;
 
   return (
     <View style={styles.row}>
-      <IconBadge icon={track.icon} size={badgeSize} />
+      {hasRoomForBadge && <IconBadge icon={track.icon} />}
       <View style={styles.texts}>
         <Text variant="subtitle" maxFontSizeMultiplier={MAX_SUMMARY_FONT_SCALE}>
           {track.title}

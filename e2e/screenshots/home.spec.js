@@ -17,7 +17,7 @@ test('home awake', async ({ page, captureScreen }) => {
 test('home timers', async ({ page, captureScreen }) => {
   await openApp(page, { seed: createSampleSeed() });
   await tapControl(page, 'Log breast');
-  await tapControl(page, 'Start timer');
+  await tapControl(page, 'Start on the right');
   await captureScreen('home-undo');
   await page.clock.fastForward('04:07');
   await captureScreen('home-feeding');

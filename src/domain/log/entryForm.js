@@ -1,5 +1,7 @@
+import { addDays } from 'date-fns/addDays';
+import { isSameDay } from 'date-fns/isSameDay';
 import { findLastEntry, findRunningTimer, isRunningTimer, TIMER_TYPES } from '../entryQueries.js';
-import { MINUTE_MS } from '../time.js';
+import { DAY_MS, MINUTE_MS } from '../time.js';
 import { MEASUREMENTS_BY_TYPE } from './measurements.js';
 import { resolveRepeatedHour } from './repeatedHour.js';
 import { suggestNextSide } from './suggestNextSide.js';
@@ -52,10 +54,27 @@ export function createFormValues({ entry, entries, preferences, now }) {
   };
 }
 
+/**
+ * A picker keeps the date when only the time changes. A time more than half a day too late or too
+ * early lies across midnight: 23:50 picked at 00:20, or an end of 05:00 for a start of 22:30.
+ */
+function resolveMidnight({ values, field, pickedAt, now }) {
+  const isFarLater = (later, earlier) => isSameDay(later, earlier) && later - earlier > DAY_MS / 2;
+  if (isFarLater(pickedAt, now)) return addDays(pickedAt, -1);
+
+  const isEndOnNextDay = field === 'endAt' && isFarLater(values.startAt ?? now, pickedAt);
+  const nextDayAt = addDays(pickedAt, 1);
+  return isEndOnNextDay && nextDayAt <= now ? nextDayAt : pickedAt;
+}
+
 /** Returns the changes that set `field` ('startAt' or 'endAt') to a picker's result. */
 export function getTimeChanges({ values, field, pickedAt, now }) {
-  const previousAt = values[field] ?? now;
-  return { [field]: resolveRepeatedHour({ pickedAt, previousAt, now }), fixedTime: field };
+  const resolvedAt = resolveRepeatedHour({
+    pickedAt: resolveMidnight({ values, field, pickedAt, now }),
+    previousAt: values[field] ?? now,
+    now,
+  });
+  return { [field]: resolvedAt, fixedTime: field };
 }
 
 /** Returns the changes that make the entry last `durationMinutes`. */

@@ -3,6 +3,8 @@ import { getDayInterval, isInInterval } from './dayInterval.js';
 import { getSleepInterval } from './sleepIntervals.js';
 
 const MAX_NESTING_DEPTH = 2;
+// In points. Adjacent rows can overlap by a floating-point error.
+const MIN_OVERLAP = 0.5;
 
 /** Returns `{ entry, startMs, endMs }`, clipped to `day`, for each entry that appears on it. */
 function listDayIntervals(entries, day, now) {
@@ -41,11 +43,13 @@ function interpolateTop(anchors, instantMs) {
 function createItems(anchors) {
   const items = [];
   for (const { entry, endMs, top, rowHeight } of anchors.filter((anchor) => anchor.entry)) {
-    const enclosingItem = items.findLast((item) => item.top + item.height > top + 0.5);
+    const enclosingItem = items.findLast((item) => item.top + item.height - top > MIN_OVERLAP);
+    if (enclosingItem) enclosingItem.isEnclosing = true;
     items.push({
       entry,
       top,
       height: Math.max(rowHeight, interpolateTop(anchors, endMs) - top),
+      isEnclosing: false,
       depth: enclosingItem ? Math.min(enclosingItem.depth + 1, MAX_NESTING_DEPTH) : 0,
     });
   }

@@ -59,12 +59,12 @@ export function Timeline({ child, date, layout }) {
         {hourMarks.filter(isClearOfNow).map(({ instantMs, top }) => (
           <AxisMark key={instantMs} top={top} label={format(instantMs, hourPattern)} />
         ))}
-        {nowTop !== null && <AxisMark top={nowTop} label="Now" isNow />}
         <View role="list" aria-label="Entries" style={[styles.fill, styles.items]}>
           {items.map((item) => (
             <TimelineItem key={item.entry.id} birthDate={child.birthDate} date={date} {...item} />
           ))}
         </View>
+        {nowTop !== null && <AxisMark top={nowTop} label="Now" isNow />}
       </View>
     </ScrollView>
   );
@@ -85,6 +85,7 @@ const styles = StyleSheet.create({
     height: MARK_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
+    pointerEvents: 'none',
   },
   markLabel: { width: AXIS_WIDTH },
 });

@@ -14,18 +14,24 @@ import { useColors } from '../../hooks/useColors.js';
 import { usePreferences } from '../../hooks/usePreferences.js';
 import { useOpenEntrySheet } from '../log/useOpenEntrySheet.js';
 
-// A row has one line and a fixed height.
+// Row heights are fixed, so text neither wraps nor grows past them.
 const ROW_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.25 };
 
-/** A flagged temperature has a second row for its advice. */
-export const getRowHeight = (entry) => (getTemperatureFlag(entry.tempC) ? 2 : 1) * MIN_TOUCH_SIZE;
+const ICON_SIZE = 18;
+const TEXT_INSET = SPACING.md + ICON_SIZE + SPACING.sm;
+const NOTE_HEIGHT = 20;
+const MIN_HEIGHT_FOR_WAKE_TIME = 2.5 * MIN_TOUCH_SIZE;
 
-/** A sleep that began before `date` shows its end, which is the time that belongs to the day. */
-function formatRowTime({ startAt, endAt }, date, preferences) {
-  if (toCalendarDate(startAt) === date) return formatTime(startAt, preferences);
-  return endAt
-    ? `to ${formatTime(endAt, preferences)}`
-    : `from ${formatTime(startAt, preferences)}`;
+/** A note adds a line, and a flagged temperature adds a row for its advice. */
+export function getRowHeight(entry) {
+  const noteHeight = entry.note ? NOTE_HEIGHT : 0;
+  const adviceHeight = getTemperatureFlag(entry.tempC) ? MIN_TOUCH_SIZE : 0;
+  return MIN_TOUCH_SIZE + noteHeight + adviceHeight;
+}
+
+function formatStart({ startAt }, date, preferences) {
+  const timeText = formatTime(startAt, preferences);
+  return toCalendarDate(startAt) === date ? timeText : `from ${timeText}`;
 }
 
 export const TimelineItem = memo(function TimelineItem({
@@ -35,6 +41,7 @@ export const TimelineItem = memo(function TimelineItem({
   top,
   height,
   depth,
+  isEnclosing,
 }) {
   const colors = useColors();
   const preferences = usePreferences();
@@ -43,7 +50,9 @@ export const TimelineItem = memo(function TimelineItem({
   const advice = getTemperatureAdvice({ tempC: entry.tempC, birthDate, measuredAt: entry.startAt });
   const accent = advice ? 'error' : entry.type;
   const description = describeEntry(entry, preferences);
-  const timeText = formatRowTime(entry, date, preferences);
+  const timeText = formatStart(entry, date, preferences);
+  // The first row of a long sleep is often scrolled out of view.
+  const hasWakeTime = Boolean(entry.endAt) && height >= MIN_HEIGHT_FOR_WAKE_TIME && !isEnclosing;
   const labelParts = [description, timeText, entry.note, entry.syncError && 'not synced'];
   const blockColors = {
     backgroundColor: colors[`${accent}Container`],
@@ -60,16 +69,25 @@ export const TimelineItem = memo(function TimelineItem({
         style={styles.fill}
       >
         <View style={styles.row}>
-          <Icon name={ENTRY_ICONS[entry.type]} size={18} color={accent} />
+          <Icon name={ENTRY_ICONS[entry.type]} size={ICON_SIZE} color={accent} />
           <Text variant="label" color={accent} style={styles.fill} {...ROW_TEXT_PROPS}>
             {description}
           </Text>
-          {Boolean(entry.note) && <Icon name="note-text-outline" size={16} color={accent} />}
-          {entry.syncError && <Icon name="cloud-alert-outline" size={18} color="warning" />}
+          {entry.syncError && <Icon name="cloud-alert-outline" size={ICON_SIZE} color="warning" />}
           <Text variant="caption" color={accent} {...ROW_TEXT_PROPS}>
             {timeText}
           </Text>
         </View>
+        {Boolean(entry.note) && (
+          <Text variant="footnote" style={styles.note} {...ROW_TEXT_PROPS}>
+            {entry.note}
+          </Text>
+        )}
+        {hasWakeTime && (
+          <Text variant="footnote" color={accent} style={styles.wakeTime} {...ROW_TEXT_PROPS}>
+            Woke up at {formatTime(entry.endAt, preferences)}
+          </Text>
+        )}
       </Touchable>
       {advice && (
         <View style={styles.advice}>
@@ -91,5 +109,7 @@ const styles = StyleSheet.create({
     height: MIN_TOUCH_SIZE,
     paddingHorizontal: SPACING.md,
   },
+  note: { marginTop: -10, marginLeft: TEXT_INSET, marginRight: SPACING.md },
+  wakeTime: { position: 'absolute', left: TEXT_INSET, bottom: SPACING.sm },
   advice: { paddingHorizontal: SPACING.md },
 });

@@ -17,12 +17,10 @@ export function HomeHeader({ activeChild }) {
   const scrollRef = useRef(null);
   const activeIndex = visibleChildren.findIndex(({ id }) => id === activeChild.id);
 
-  // Keeps the active chip and the one before it in view.
+  // Half of the previous chip stays in view, which shows that the row scrolls.
   const scrollToActiveChip = useCallback(() => {
-    scrollRef.current?.scrollTo({
-      x: Math.max(0, activeIndex - 1) * CHIP_SPACING,
-      animated: false,
-    });
+    const offset = activeIndex > 1 ? (activeIndex - 0.5) * CHIP_SPACING : 0;
+    scrollRef.current?.scrollTo({ x: offset, animated: false });
   }, [activeIndex]);
   useEffect(scrollToActiveChip, [scrollToActiveChip]);
 

@@ -8,6 +8,7 @@ import { DIAPER_KIND_LABELS, ENTRY_TYPE_LABELS } from '../../domain/log/describe
 import { useColors } from '../../hooks/useColors.js';
 import { Stopwatch } from './Stopwatch.js';
 
+const START_LABELS_BY_SIDE = { left: 'Start on the left', right: 'Start on the right' };
 const DIAPER_ICONS = {
   wet: ['water-outline'],
   dirty: ['emoticon-poop-outline'],
@@ -50,7 +51,12 @@ function RunningTimerButtons({ form }) {
 
   return (
     <>
-      <Stopwatch startAt={form.values.startAt} variant="display" color={type} align="center" />
+      <View>
+        <Text variant="caption" color="onSurfaceVariant" align="center">
+          {type === 'sleep' ? 'Sleeping for' : 'Feeding for'}
+        </Text>
+        <Stopwatch startAt={form.values.startAt} variant="display" color={type} align="center" />
+      </View>
       {form.hasChanges && <Button label="Save and keep running" onPress={form.saveValues} />}
       <Button
         label="Stop timer"
@@ -64,13 +70,14 @@ function RunningTimerButtons({ form }) {
 
 export function SaveButtons({ form }) {
   const { type } = form.entry;
-  const { isRunning } = form.values;
+  const { isRunning, side } = form.values;
   if (type === 'diaper' && !form.isStored) return <NewDiaperButtons form={form} />;
   if (isRunning && form.isStored) return <RunningTimerButtons form={form} />;
 
+  const startLabel = START_LABELS_BY_SIDE[side] ?? 'Start timer';
   return (
     <Button
-      label={isRunning ? 'Start timer' : `Save ${ENTRY_TYPE_LABELS[type].toLowerCase()}`}
+      label={isRunning ? startLabel : `Save ${ENTRY_TYPE_LABELS[type].toLowerCase()}`}
       icon={isRunning ? 'play' : undefined}
       isLoading={form.isWriting}
       onPress={form.saveValues}

@@ -29,14 +29,10 @@ const TIMER_FIELDS = {
   },
 };
 
-const BACKDATE_OPTIONS = [
-  { value: 0, label: 'Now' },
-  ...[5, 15, 30].map((minutes) => ({
-    value: minutes,
-    label: `−${minutes} min`,
-    accessibilityLabel: `${minutes} minutes ago`,
-  })),
-];
+const BACKDATE_OPTIONS = [5, 15, 30].map((minutes) => ({
+  value: minutes,
+  label: `${minutes} min ago`,
+}));
 
 function TimeField({ form, name, label, now }) {
   const { values, preferences } = form;
@@ -67,7 +63,8 @@ export function TimeFields({ form }) {
   const elapsedMinutes = Math.floor(getMinutesBetween(values.startAt ?? now, endAt));
 
   function backdateStart(minutes) {
-    const startAt = minutes === 0 ? null : subMinutes(now, minutes);
+    // Pressing the selected option again returns to now.
+    const startAt = minutes === elapsedMinutes ? null : subMinutes(now, minutes);
     changeValues({ startAt, fixedTime: 'endAt' });
   }
 

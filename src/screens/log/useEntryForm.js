@@ -73,8 +73,10 @@ export function useEntryForm({ childId, type, storedEntry, startAt }) {
 
     /** Saves the values with `changes` applied, or shows the errors. */
     saveValues(changes) {
-      const validEntry = validateValues({ ...values, ...changes });
+      const nextValues = { ...values, ...changes };
+      const validEntry = validateValues(nextValues);
       if (validEntry) write.run(() => saveEntry(validEntry, isStored ? entry : undefined));
+      else setValues(nextValues);
     },
 
     deleteEntry: () => write.run(() => deleteEntry(entry)),

@@ -1,5 +1,6 @@
 import { buildChild, buildEntry, CHILD_ID } from '../../../test/records.js';
 import { startTestApp } from '../../../test/startTestApp.js';
+import { formatStopwatch } from '../../domain/log/elapsedTime.js';
 import { selectRecentEntries } from '../entryStore.js';
 
 const TWIN_ID = '22222222-2222-4222-8222-222222222222';
@@ -107,7 +108,11 @@ describe('timers', () => {
     const { keyValueStorage } = log.services;
     const relaunchedLog = await startLog({ keyValueStorage, now: '2026-02-01T02:17Z' });
 
-    expect(relaunchedLog.getEntries()).toEqual([timer]);
+    const [restoredTimer] = relaunchedLog.getEntries();
+    expect(restoredTimer).toEqual(timer);
+    expect(formatStopwatch(restoredTimer.startAt, relaunchedLog.services.clock.now())).toBe(
+      '17:00',
+    );
   });
 
   test('backdates a running timer into the previous month', async () => {

@@ -64,6 +64,32 @@ test('counts a duration forward from a picked start', () => {
   expect(changes).toEqual({ endAt: new Date('2026-01-10T09:45Z') });
 });
 
+test.each([
+  ['23:50', '2026-01-09T23:50Z'],
+  ['00:26', '2026-01-10T00:26Z'],
+])('resolves a start of %s picked at 00:20 to %s', (time, expectedAt) => {
+  const changes = getTimeChanges({
+    values: getValues(sleepDraft),
+    field: 'startAt',
+    pickedAt: new Date(`2026-01-10T${time}Z`),
+    now: new Date('2026-01-10T00:20Z'),
+  });
+
+  expect(changes.startAt).toEqual(new Date(expectedAt));
+});
+
+test.each([
+  ['05:00', '2026-01-10T05:00Z'],
+  ['22:00', '2026-01-09T22:00Z'],
+])('resolves an end of %s picked for a start of 22:30 to %s', (time, expectedAt) => {
+  const values = getValues(buildEntry({ type: 'sleep', startAt: '2026-01-09T22:30Z' }));
+  const pickedAt = new Date(`2026-01-09T${time}Z`);
+
+  const changes = getTimeChanges({ values, field: 'endAt', pickedAt, now });
+
+  expect(changes.endAt).toEqual(new Date(expectedAt));
+});
+
 test('lists each recent food once, latest first', () => {
   const entries = ['Pear', 'Oats', 'Pear', null].map((food) =>
     buildEntry({ type: 'solids', food }),

@@ -39,6 +39,14 @@ test('asks before discarding a typed name', async ({ page }) => {
   await expect(page.getByLabel('Name')).toHaveValue('Ava');
 });
 
+test('keeps a focused field in view when the keyboard shrinks its sheet', async ({ page }) => {
+  await tapControl(page, /^Mia, Born/);
+  await tapControl(page, 'Delete profile');
+  await page.getByLabel('Type “delete” to confirm').focus();
+  await page.setViewportSize({ width: 390, height: 300 });
+  await expect(page.getByLabel('Type “delete” to confirm')).toBeInViewport({ ratio: 1 });
+});
+
 test('deletes a child’s entries after the typed confirmation', async ({ page }) => {
   await tapControl(page, /^Mia, Born/);
   await tapControl(page, 'Delete profile');

@@ -29,6 +29,7 @@ export function PhotoField({ localPhotoPath, shape = 'wide', onChange }) {
   });
 
   const isCircle = shape === 'circle';
+  const hasFrame = isCircle || Boolean(localPhotoPath) || picking.isRunning;
   const emptyFrame = (
     <View
       style={[
@@ -51,23 +52,25 @@ export function PhotoField({ localPhotoPath, shape = 'wide', onChange }) {
 
   return (
     <View style={styles.field}>
-      <View style={isCircle && styles.centered}>
-        <Photo
-          aria-label="Chosen photo"
-          localPhotoPath={localPhotoPath}
-          fallback={emptyFrame}
-          style={styles[shape]}
-        />
-        {localPhotoPath && (
-          <IconButton
-            icon="trash-can-outline"
-            label="Remove photo"
-            variant="muted"
-            onPress={() => onChange({ localPhotoPath: null, photoUri: null })}
-            style={isCircle ? styles.removeFromCircle : styles.removeFromWide}
+      {hasFrame && (
+        <View style={isCircle && styles.centered}>
+          <Photo
+            aria-label="Chosen photo"
+            localPhotoPath={localPhotoPath}
+            fallback={emptyFrame}
+            style={styles[shape]}
           />
-        )}
-      </View>
+          {localPhotoPath && (
+            <IconButton
+              icon="trash-can-outline"
+              label="Remove photo"
+              variant="muted"
+              onPress={() => onChange({ localPhotoPath: null, photoUri: null })}
+              style={isCircle ? styles.removeFromCircle : styles.removeFromWide}
+            />
+          )}
+        </View>
+      )}
       <View style={styles.sources}>
         <Button
           label="Choose photo"

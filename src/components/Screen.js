@@ -1,11 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useContext } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../constants/theme.js';
 import { useColors } from '../hooks/useColors.js';
+import { FormScrollView } from './FormScrollView.js';
 
 const GRADIENT_START = { x: 0.1, y: 0 };
 const GRADIENT_END = { x: 0.9, y: 1 };
@@ -42,9 +43,7 @@ export function Screen({ header, footer, isScrollable = true, contentStyle, chil
         >
           {header && <View style={styles.header}>{header}</View>}
           {isScrollable ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
+            <FormScrollView
               style={styles.fill}
               contentContainerStyle={[
                 styles.content,
@@ -53,7 +52,7 @@ export function Screen({ header, footer, isScrollable = true, contentStyle, chil
               ]}
             >
               {children}
-            </ScrollView>
+            </FormScrollView>
           ) : (
             <View style={[styles.content, styles.fill, contentStyle]}>{children}</View>
           )}

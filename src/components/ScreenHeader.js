@@ -28,31 +28,27 @@ export function ScreenHeader({ title, center, isModal = false, onBack, children 
   );
 }
 
-/** The large title of a tab, with `children` at the right. A long `childName` is shortened alone. */
-export function TabHeader({ title, childName, children }) {
-  const fullTitle = childName ? `${childName}’s ${title}` : title;
+const MAX_TAB_TITLE_LENGTH = 18;
+
+/**
+ * The large title of a tab, with `children` at the right. With a `childName` that fits in
+ * `maxTitleLength` characters, the title "day" reads "Mia’s day".
+ */
+export function TabHeader({ title, childName, maxTitleLength = MAX_TAB_TITLE_LENGTH, children }) {
+  const personalTitle = `${childName}’s ${title}`;
+  const isPersonal = childName && personalTitle.length <= maxTitleLength;
 
   return (
     <View style={styles.row}>
-      <View
-        accessible
-        role="heading"
-        aria-label={fullTitle}
-        style={[styles.title, styles.tabTitle]}
-      >
-        {childName && (
-          <Text
-            variant="headline"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1}
-            style={styles.childName}
-          >
+      <View style={styles.title}>
+        <Text variant="headline" role="heading" maxFontSizeMultiplier={1}>
+          {isPersonal ? personalTitle : title[0].toUpperCase() + title.slice(1)}
+        </Text>
+        {childName && !isPersonal && (
+          <Text variant="caption" color="onSurfaceVariant" numberOfLines={1}>
             {childName}
           </Text>
         )}
-        <Text variant="headline" maxFontSizeMultiplier={1} style={styles.fixedTitle}>
-          {childName ? `’s ${title}` : title}
-        </Text>
       </View>
       {children}
     </View>
@@ -62,7 +58,4 @@ export function TabHeader({ title, childName, children }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: MIN_TOUCH_SIZE },
   title: { flex: 1 },
-  tabTitle: { flexDirection: 'row' },
-  childName: { flexShrink: 1 },
-  fixedTitle: { flexShrink: 0 },
 });

@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ANIMATION_DURATION_MS, RADIUS, SPACING } from '../constants/theme.js';
 import { useColors } from '../hooks/useColors.js';
+import { FormScrollView } from './FormScrollView.js';
 import { IconBadge } from './IconBadge.js';
 import { IconButton } from './IconButton.js';
 import { Text } from './Text.js';
@@ -83,13 +84,7 @@ export function Sheet({ title, subtitle, icon, accent, headerAction, footer, onC
               </View>
             </View>
           </GestureDetector>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
+          <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>

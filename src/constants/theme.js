@@ -1,4 +1,5 @@
-import { MD3DarkTheme, MD3LightTheme, configureFonts } from 'react-native-paper';
+// Paper's Babel plugin cannot rewrite an import of MD3DarkTheme, which would bundle all of Paper.
+import { DefaultTheme, configureFonts } from 'react-native-paper';
 import { DAY_COLORS, NIGHT_COLORS } from './colors.js';
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
@@ -31,11 +32,12 @@ const fonts = configureFonts({
   config: { fontFamily: FONT_FAMILIES.bold, fontWeight: 'normal', letterSpacing: 0 },
 });
 
-const createTheme = (paperTheme, colors) => ({
-  ...paperTheme,
+const createTheme = (colors, { isDark }) => ({
+  ...DefaultTheme,
+  dark: isDark,
   fonts,
-  colors: { ...paperTheme.colors, ...colors, outlineVariant: colors.outline },
+  colors: { ...DefaultTheme.colors, ...colors, outlineVariant: colors.outline },
 });
 
-export const DAY_THEME = createTheme(MD3LightTheme, DAY_COLORS);
-export const NIGHT_THEME = createTheme(MD3DarkTheme, NIGHT_COLORS);
+export const DAY_THEME = createTheme(DAY_COLORS, { isDark: false });
+export const NIGHT_THEME = createTheme(NIGHT_COLORS, { isDark: true });

@@ -1,1 +1,89 @@
-export const ListenCard = () => null;
+import { useNavigation } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/Icon.js';
+import { IconButton } from '../../components/IconButton.js';
+import { Text } from '../../components/Text.js';
+import { Touchable } from '../../components/Touchable.js';
+import { RADIUS, SPACING } from '../../constants/theme.js';
+import { describeReadAllowance } from '../../domain/cry/readAllowance.js';
+import { useAppStore } from '../../hooks/useAppStore.js';
+import { useColors } from '../../hooks/useColors.js';
+import { useNow } from '../../hooks/useNow.js';
+import { MINUTE_MS } from '../../domain/time.js';
+import { useOpenListen } from './useOpenListen.js';
+
+const GRADIENT_START = { x: 0, y: 0 };
+const GRADIENT_END = { x: 1, y: 1 };
+
+export function ListenCard({ child }) {
+  const colors = useColors();
+  const navigation = useNavigation();
+  const openListen = useOpenListen(child.id);
+  const settings = useAppStore('settingsStore', (state) => state.settings);
+  const allowance = describeReadAllowance(settings, useNow(MINUTE_MS));
+
+  return (
+    <LinearGradient
+      colors={colors.listenGradient}
+      start={GRADIENT_START}
+      end={GRADIENT_END}
+      style={styles.card}
+    >
+      <Touchable
+        label={`Listen to cry, ${allowance}`}
+        pressedScale={0.97}
+        onPress={openListen}
+        style={styles.listenButton}
+      >
+        <View style={[styles.halo, { backgroundColor: colors.translucentWhite }]}>
+          <View style={[styles.microphone, { backgroundColor: colors.surface }]}>
+            <Icon name="microphone" size={34} color="primary" />
+          </View>
+        </View>
+        <View style={styles.texts}>
+          <Text variant="title" color="onListenGradient">
+            Listen to cry
+          </Text>
+          <Text variant="caption" color="onListenGradient">
+            {allowance}
+          </Text>
+        </View>
+      </Touchable>
+      <IconButton
+        icon="history"
+        label="Cry history"
+        accent="onListenGradient"
+        onPress={() =>
+          navigation.navigate('Cry', { screen: 'CryHistory', params: { childId: child.id } })
+        }
+        style={{ backgroundColor: colors.translucentWhite }}
+      />
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADIUS.card,
+    paddingRight: SPACING.lg,
+  },
+  listenButton: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.md,
+  },
+  halo: { borderRadius: RADIUS.pill, padding: 6 },
+  microphone: {
+    width: 64,
+    height: 64,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+  },
+  texts: { flex: 1 },
+});

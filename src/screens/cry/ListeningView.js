@@ -1,0 +1,33 @@
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Text } from '../../components/Text.js';
+import { SHORT_SCREEN_HEIGHT, SPACING } from '../../constants/theme.js';
+import { useAppStore } from '../../hooks/useAppStore.js';
+import { useKeepAwake } from '../../hooks/useKeepAwake.js';
+import { LevelMeter } from './LevelMeter.js';
+import { ListeningRing } from './ListeningRing.js';
+
+export function ListeningView({ child }) {
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const hasHeardCry = useAppStore('listeningStore', (state) => state.hasHeardCry);
+  useKeepAwake();
+
+  return (
+    <View style={styles.view}>
+      <ListeningRing size={isShortScreen ? 210 : 320} />
+      <LevelMeter height={isShortScreen ? 44 : 64} />
+      <View style={styles.texts}>
+        <Text variant="headline" align="center" numberOfLines={2}>
+          {hasHeardCry ? `I can hear ${child.name}` : 'I’m all ears'}
+        </Text>
+        <Text color="onSurfaceVariant" align="center">
+          Hold your phone close. Just a moment.
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  view: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.md },
+  texts: { alignSelf: 'stretch', gap: SPACING.xs },
+});

@@ -1,0 +1,52 @@
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Card } from '../../components/Card.js';
+import { Mascot } from '../../components/mascot/Mascot.js';
+import { Text } from '../../components/Text.js';
+import { SHORT_SCREEN_HEIGHT, SPACING } from '../../constants/theme.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { ScoreBars } from './ScoreBars.js';
+
+// Keeps "Discomfort" on one line beside the mascot.
+const MAX_HEADLINE_SCALE = 1.3;
+
+const PRESENT_VERBS = { is: 'is', feels: 'feels', wants: 'wants' };
+const PAST_VERBS = { is: 'was', feels: 'felt', wants: 'wanted' };
+
+const getHeadings = (childName, { is, feels, wants }) => ({
+  hungry: { lead: `${childName} ${is} most likely`, headline: 'Hungry' },
+  tired: { lead: `${childName} ${is} most likely`, headline: 'Tired' },
+  discomfort: { lead: `${childName} most likely ${feels}`, headline: 'Discomfort' },
+  comfort: { lead: `${childName} most likely ${wants}`, headline: 'Comfort' },
+  unsure: { lead: `This time Fen ${is}`, headline: 'Unsure' },
+});
+
+export function ResultCard({ child, read, isPast }) {
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const headings = getHeadings(child.name, isPast ? PAST_VERBS : PRESENT_VERBS);
+  const { lead, headline } = headings[read.topLabel];
+  useAnnouncement(`${lead} ${headline}`);
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.heading}>
+        <Mascot pose={read.topLabel} size={isShortScreen ? 64 : 92} />
+        <View style={styles.texts}>
+          <Text variant="caption" color="onSurfaceVariant">
+            {lead}
+          </Text>
+          <Text variant="headline" role="heading" maxFontSizeMultiplier={MAX_HEADLINE_SCALE}>
+            {headline}
+          </Text>
+        </View>
+      </View>
+      <Text>{read.reason}</Text>
+      <ScoreBars scores={read.scores} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm, paddingVertical: SPACING.md },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  texts: { flex: 1 },
+});

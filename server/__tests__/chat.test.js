@@ -6,7 +6,8 @@ import { sendModelError } from '../../dev/server/fakeModelServer.js';
 import { FIXED_REPLIES } from '../../src/domain/chat/fixedReplies.js';
 import { toCalendarDate } from '../../src/domain/time.js';
 import { buildChild } from '../../test/records.js';
-import { askQuestion, buildQuestion, startChatServer } from './support/chatServer.js';
+import { askQuestion, buildQuestion } from './support/chatRequests.js';
+import { startChatServer } from './support/chatServer.js';
 import { pushRecords } from './support/fixtures.js';
 import { startTestServer } from './support/testServer.js';
 
@@ -37,7 +38,7 @@ for (const [text, topic] of [
   });
 }
 
-test('treats a child that is not synced as a newborn', async () => {
+test('treats a child of unknown age as a newborn', async () => {
   const { body } = await askQuestion(await api.signIn(), { text: 'her temp is 38,2' });
 
   assert.equal(body.text, FIXED_REPLIES.temperature);
@@ -49,6 +50,12 @@ test('applies the fever threshold of a synced child’s age', async () => {
   await pushRecords(client, 'children', [buildChild({ birthDate })]);
 
   await askQuestion(client, { text: 'her temp is 38,2' });
+
+  assert.equal(modelServer.requestBodies.length, 1);
+});
+
+test('takes the age of a child that is not synced from the summary', async () => {
+  await askQuestion(await api.signIn(), { text: 'her temp is 38,2', summary: 'Age: 3 months old' });
 
   assert.equal(modelServer.requestBodies.length, 1);
 });

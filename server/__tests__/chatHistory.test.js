@@ -4,7 +4,8 @@ import { test } from 'node:test';
 import { DAY_MS } from '../../src/domain/time.js';
 import { buildChild } from '../../test/records.js';
 import { deleteExpiredChatRows } from '../chat/cleanup.js';
-import { askQuestion, startChatServer } from './support/chatServer.js';
+import { askQuestion } from './support/chatRequests.js';
+import { startChatServer } from './support/chatServer.js';
 import {
   buildTombstone,
   createTwoMemberFamily,

@@ -6,7 +6,8 @@ import { FIXED_REPLIES } from '../../src/domain/chat/fixedReplies.js';
 import { MINUTE_MS } from '../../src/domain/time.js';
 import { buildChild } from '../../test/records.js';
 import { reserveMessage } from '../chat/usage.js';
-import { askQuestion, askQuestions, startChatServer } from './support/chatServer.js';
+import { askQuestion, askQuestions } from './support/chatRequests.js';
+import { startChatServer } from './support/chatServer.js';
 import {
   buildTombstone,
   createTwoMemberFamily,

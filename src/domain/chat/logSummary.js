@@ -45,13 +45,13 @@ function describeFeeds(feeds, preferences) {
     breastFeeds.map(({ startAt, endAt }) => getMinutesBetween(startAt, endAt ?? startAt)),
   );
   const bottleMl = sumValues(bottles.map((bottle) => bottle.amountMl ?? 0));
+  const breastTotal = breastMinutes >= 1 ? `, ${formatDuration(breastMinutes)}` : '';
+  const bottleTotal = bottleMl > 0 ? `, ${formatVolume(bottleMl, preferences)}` : '';
   const details = [
-    breastFeeds.length > 0 && formatCount(breastFeeds.length, 'breastfeed'),
-    breastMinutes >= 1 && `${formatDuration(breastMinutes)} at the breast`,
-    bottles.length > 0 && formatCount(bottles.length, 'bottle'),
-    bottleMl > 0 && `${formatVolume(bottleMl, preferences)} by bottle`,
+    breastFeeds.length > 0 && `${breastFeeds.length} breast${breastTotal}`,
+    bottles.length > 0 && `${bottles.length} bottle${bottleTotal}`,
   ];
-  return formatTotal(feeds.length, details.filter(Boolean).join(', '));
+  return formatTotal(feeds.length, details.filter(Boolean).join('; '));
 }
 
 /** Clips each sleep to the period, and counts time that two sleeps share once. */
@@ -121,7 +121,7 @@ function describePresent({ child, entries, preferences, now }) {
   const runningSleep = findRunningTimer(recentEntries, 'sleep');
   const wakeTime = getWakeTime(recentEntries, now);
   return [
-    `Age: ${formatAge(child.birthDate, now)}`,
+    `Age: ${formatAge(child.birthDate, now)} old`,
     `Local time: ${formatTime(now, preferences)}`,
     lastFeed && `Last feed: ${describeTime(lastFeed.startAt)}`,
     lastDiaper && `Last diaper: ${describeTime(lastDiaper.startAt)}`,

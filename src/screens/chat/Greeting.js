@@ -1,0 +1,28 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { EmptyState } from '../../components/EmptyState.js';
+import { Mascot } from '../../components/mascot/Mascot.js';
+import { SHORT_SCREEN_HEIGHT } from '../../constants/theme.js';
+
+export function Greeting({ hasMessages }) {
+  const mascotSize = useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? 88 : 150;
+
+  if (hasMessages) {
+    return (
+      <View style={styles.mascotArea}>
+        <Mascot pose="listening" size={mascotSize} />
+      </View>
+    );
+  }
+  return (
+    <EmptyState
+      pose="listening"
+      mascotSize={mascotSize}
+      title="What’s on your mind?"
+      message="Ask about feeding, sleep, fussiness or diapers, at any hour."
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  mascotArea: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+});

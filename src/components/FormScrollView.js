@@ -9,7 +9,7 @@ const FIELD_MARGIN = SPACING.xxl;
 export function FormScrollView(scrollViewProps) {
   const scrollViewRef = useRef(null);
   const focusedFieldRef = useRef(null);
-  const heightRef = useRef(0);
+  const heightRef = useRef(Infinity);
 
   function revealFocusedField({ nativeEvent: { layout } }) {
     const hasShrunk = layout.height < heightRef.current;
@@ -18,7 +18,8 @@ export function FormScrollView(scrollViewProps) {
 
     const contentView = scrollViewRef.current.getInnerViewRef();
     focusedFieldRef.current?.measureLayout(contentView, (left, top, width, height) => {
-      const y = Math.max(0, top + height + FIELD_MARGIN - layout.height);
+      const bottomAlignedY = top + height + FIELD_MARGIN - layout.height;
+      const y = Math.max(0, Math.min(top, bottomAlignedY));
       scrollViewRef.current?.scrollTo({ y, animated: false });
     });
   }

@@ -4,8 +4,8 @@ import { encodeFakeReceipt } from './fakeReceipt.js';
 
 const STORAGE_KEY = 'dev/fakeBilling';
 const PLANS = [
-  { id: 'yearly', displayPrice: '$39.99', price: 39.99, currencyCode: 'USD' },
-  { id: 'monthly', displayPrice: '$6.99', price: 6.99, currencyCode: 'USD' },
+  { id: 'yearly', displayPrice: '$39.99', price: 39.99 },
+  { id: 'monthly', displayPrice: '$6.99', price: 6.99 },
 ];
 const MONTH_COUNTS_BY_PLAN_ID = { yearly: 12, monthly: 1 };
 

@@ -37,8 +37,8 @@ const PLATFORM_FUNCTION_FACTORIES = {
 export const createStoreBillingMock = (platform) => ({
   addListener: jest.fn(() => ({ remove: jest.fn() })),
   getProducts: jest.fn(async () => [
-    { productId: 'fennlet_pro_monthly', displayPrice: '7,99 €', price: 7.99, currencyCode: 'EUR' },
-    { productId: 'fennlet_pro_yearly', displayPrice: '44,99 €', price: 44.99, currencyCode: 'EUR' },
+    { productId: 'fennlet_pro_monthly', displayPrice: '7,99 €', price: 7.99 },
+    { productId: 'fennlet_pro_yearly', displayPrice: '44,99 €', price: 44.99 },
   ]),
   purchaseProduct: jest.fn(async () => 'success'),
   ...PLATFORM_FUNCTION_FACTORIES[platform](),

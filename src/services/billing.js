@@ -44,18 +44,13 @@ export function createBilling() {
     managementUrl,
     getEntitlement,
 
-    /** Returns `{ id, displayPrice, price, currencyCode }` for each plan that the store sells. */
+    /** Returns `{ id, displayPrice, price }` for each plan that the store sells. */
     async getPlans() {
       const products = await nativeModule.getProducts(PRO_PRODUCT_IDS);
       return Object.entries(PRODUCT_IDS_BY_PLAN_ID).flatMap(([id, productId]) =>
         products
           .filter((product) => product.productId === productId)
-          .map(({ displayPrice, price, currencyCode }) => ({
-            id,
-            displayPrice,
-            price,
-            currencyCode,
-          })),
+          .map(({ displayPrice, price }) => ({ id, displayPrice, price })),
       );
     },
 

@@ -98,7 +98,7 @@ export function createSubscriptionStore({ services, stores }) {
 
     async function getRestoreOutcome() {
       const entitlement = await billing.restore();
-      if (!entitlement) return 'restoreCancelled';
+      if (!entitlement) return null;
       await entitlementMutex.runExclusive(() => saveQueryResult(entitlement));
       return entitlement.isPro ? 'restored' : 'nothingToRestore';
     }
@@ -136,7 +136,7 @@ export function createSubscriptionStore({ services, stores }) {
       /** Returns 'purchased', 'pending', 'cancelled', 'failed' or 'unverified'. */
       purchasePlan: (planId) => runOperation('purchase', () => getPurchaseOutcome(planId)),
 
-      /** Returns 'restored', 'nothingToRestore', 'restoreCancelled' or 'restoreFailed'. */
+      /** Returns 'restored', 'nothingToRestore' or 'restoreFailed', or null when cancelled. */
       restorePurchases: () =>
         runOperation('restore', getRestoreOutcome).catch(() => 'restoreFailed'),
 

@@ -8,13 +8,12 @@ const MONTHS_PER_YEAR = 12;
 /** Returns the store's own price text with the period: "$39.99 a year". */
 export const formatPlanPrice = (plan) => `${plan.displayPrice} ${PERIOD_TEXTS[plan.id]}`;
 
-export function describePlan({ id, price, currencyCode }) {
-  if (id === 'monthly') return 'Cancel any time';
-  const priceFormat = new Intl.NumberFormat(undefined, {
-    style: 'currency',
-    currency: currencyCode,
-  });
-  return `${priceFormat.format(price / MONTHS_PER_YEAR)} a month`;
+export function describePlan(plan, plans) {
+  if (plan.id === 'monthly') return 'Cancel any time';
+  const monthlyPlan = plans.find(({ id }) => id === 'monthly');
+  const priceRatio = monthlyPlan ? plan.price / (monthlyPlan.price * MONTHS_PER_YEAR) : 1;
+  const savedPercent = Math.floor((1 - priceRatio) * 100);
+  return savedPercent > 0 ? `Save ${savedPercent}%` : 'Billed once a year';
 }
 
 function describeAccess({ state, planId, periodEndAt }) {

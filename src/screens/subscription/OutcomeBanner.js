@@ -30,8 +30,7 @@ const BANNERS_BY_OUTCOME = {
   },
 };
 
-/** Shows the outcome of a purchase or a restore. Renders nothing for one that needs no message. */
+/** Shows the outcome of a purchase or a restore. Renders nothing without an `outcome`. */
 export function OutcomeBanner({ outcome }) {
-  const bannerProps = BANNERS_BY_OUTCOME[outcome];
-  return bannerProps ? <Banner {...bannerProps} /> : null;
+  return outcome ? <Banner {...BANNERS_BY_OUTCOME[outcome]} /> : null;
 }

@@ -45,6 +45,9 @@ export function PaywallScreen({ navigation, route }) {
   );
   const selectedPlan = plans.find(({ id }) => id === selectedPlanId) ?? plans[0];
 
+  // Google Play reports a pending purchase as a status, whose card then replaces the message.
+  if (outcome === 'pending' && !subscription.canSubscribe) setOutcome(null);
+
   useEffect(() => {
     loadPlans();
   }, [loadPlans]);
@@ -52,8 +55,10 @@ export function PaywallScreen({ navigation, route }) {
   const storeRequest = useAsyncAction(async (getOutcome) => {
     setOutcome(null);
     const nextOutcome = await getOutcome();
-    setOutcome(nextOutcome);
-    if (!SUCCESS_NOTICES[nextOutcome]) return;
+    if (!SUCCESS_NOTICES[nextOutcome]) {
+      setOutcome(nextOutcome);
+      return;
+    }
     haptics.confirm();
     showNotice({ text: SUCCESS_NOTICES[nextOutcome] });
     if (navigation.isFocused()) navigation.goBack();
@@ -72,11 +77,9 @@ export function PaywallScreen({ navigation, route }) {
     </ScreenHeader>
   );
 
-  // The status card replaces the message once the store reports the purchase.
-  const isOutcomeSuperseded = outcome === 'pending' && !subscription.canSubscribe;
   const footer = (
     <>
-      {!isOutcomeSuperseded && <OutcomeBanner outcome={outcome} />}
+      <OutcomeBanner outcome={outcome} />
       <DoctorLink isCentered />
       <PaywallActions
         subscription={subscription}
@@ -88,7 +91,10 @@ export function PaywallScreen({ navigation, route }) {
 
   return (
     <Screen header={header} footer={footer}>
-      <ProBenefits tagline={getTagline(subscription.status, reason)} />
+      <ProBenefits
+        tagline={getTagline(subscription.status, reason)}
+        hasMessage={outcome !== null}
+      />
       {subscription.canSubscribe ? (
         <PlanList
           plans={plans}

@@ -13,7 +13,7 @@ import {
 } from '../../domain/billing/describeSubscription.js';
 import { useColors } from '../../hooks/useColors.js';
 
-function PlanOption({ plan, isSelected, onSelect }) {
+function PlanOption({ plan, description, isSelected, onSelect }) {
   const colors = useColors();
   const borderColor = isSelected ? colors.primary : colors.surface;
 
@@ -34,7 +34,7 @@ function PlanOption({ plan, isSelected, onSelect }) {
           />
         }
         title={PLAN_NAMES[plan.id]}
-        subtitle={describePlan(plan)}
+        subtitle={description}
       >
         <Text variant="subtitle" align="right" style={styles.price}>
           {formatPlanPrice(plan)}
@@ -65,6 +65,7 @@ export function PlanList({ plans, plansStatus, selectedPlan, onSelect }) {
         <PlanOption
           key={plan.id}
           plan={plan}
+          description={describePlan(plan, plans)}
           isSelected={plan === selectedPlan}
           onSelect={onSelect}
         />

@@ -24,7 +24,8 @@ const BENEFITS = [
   },
 ];
 
-export function ProBenefits({ tagline }) {
+/** `hasMessage` hides the benefits card, so that a message fits below the plans. */
+export function ProBenefits({ tagline, hasMessage }) {
   const { height, fontScale } = useWindowDimensions();
 
   if (height / fontScale < MIN_FULL_LAYOUT_HEIGHT) {
@@ -62,11 +63,13 @@ export function ProBenefits({ tagline }) {
           {tagline}
         </Text>
       </View>
-      <Card>
-        {BENEFITS.map((benefit) => (
-          <FeatureRow key={benefit.title} {...benefit} />
-        ))}
-      </Card>
+      {!hasMessage && (
+        <Card>
+          {BENEFITS.map((benefit) => (
+            <FeatureRow key={benefit.title} {...benefit} />
+          ))}
+        </Card>
+      )}
     </>
   );
 }

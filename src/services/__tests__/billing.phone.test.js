@@ -32,8 +32,8 @@ function addStorePurchase(fields) {
 describe('getPlans', () => {
   test('lists the store prices with the yearly plan first', async () => {
     expect(await billing.getPlans()).toEqual([
-      { id: 'yearly', displayPrice: '44,99 €', price: 44.99, currencyCode: 'EUR' },
-      { id: 'monthly', displayPrice: '7,99 €', price: 7.99, currencyCode: 'EUR' },
+      { id: 'yearly', displayPrice: '44,99 €', price: 44.99 },
+      { id: 'monthly', displayPrice: '7,99 €', price: 7.99 },
     ]);
   });
 

@@ -50,8 +50,17 @@ test('formatPlanPrice keeps the price text of the store', () => {
   expect(formatPlanPrice({ id: 'monthly', displayPrice: '7,99 €' })).toBe('7,99 € a month');
 });
 
-test('describePlan divides the yearly price by 12', () => {
-  expect(describePlan({ id: 'yearly', price: 6000, currencyCode: 'JPY' })).toMatch(
-    /^\D*500\D* a month$/,
-  );
+describe('describePlan', () => {
+  const yearlyPlan = { id: 'yearly', price: 39.99 };
+
+  test('rounds the saving of the yearly plan down', () => {
+    expect(describePlan(yearlyPlan, [yearlyPlan, { id: 'monthly', price: 7.49 }])).toBe('Save 55%');
+  });
+
+  test.each([
+    ['no monthly plan', []],
+    ['a cheaper monthly plan', [{ id: 'monthly', price: 2.99 }]],
+  ])('claims no saving with %s', (description, otherPlans) => {
+    expect(describePlan(yearlyPlan, [yearlyPlan, ...otherPlans])).toBe('Billed once a year');
+  });
 });

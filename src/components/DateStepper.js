@@ -37,7 +37,7 @@ export function DateStepper({ label, date, stepDays = 1, previousLabel, nextLabe
         style={[styles.date, { backgroundColor: colors.surface }]}
       >
         <Icon name="calendar-blank-outline" size={20} color="primary" />
-        <Text variant="subtitle" align="center" maxFontSizeMultiplier={1.2} style={styles.label}>
+        <Text variant="subtitle" align="center" maxFontSizeMultiplier={1.1} style={styles.label}>
           {label}
         </Text>
       </Touchable>
@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.sm,
     borderRadius: RADIUS.pill,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.sm,
   },
   label: { flexShrink: 1 },
 });

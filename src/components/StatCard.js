@@ -7,12 +7,12 @@ import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
 /** One figure in the color of `entryType`. Cards in a row share its width. */
-export function StatCard({ entryType, label, value, caption, onPress }) {
+export function StatCard({ entryType, label, value, caption, isCompact = false, onPress }) {
   const accessibilityLabel = [label, value, caption].filter(Boolean).join(', ');
   const card = (
-    <Card style={styles.card}>
-      <View style={styles.labelRow}>
-        <IconBadge icon={ENTRY_ICONS[entryType]} accent={entryType} size={30} />
+    <Card style={[styles.card, isCompact && styles.compactCard]}>
+      <View style={[styles.labelRow, isCompact && styles.compactLabelRow]}>
+        <IconBadge icon={ENTRY_ICONS[entryType]} accent={entryType} size={isCompact ? 24 : 30} />
         <Text variant="caption" color="onSurfaceVariant" style={styles.fill}>
           {label}
         </Text>
@@ -54,4 +54,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     marginBottom: SPACING.sm,
   },
+  compactCard: { paddingVertical: SPACING.sm },
+  compactLabelRow: { marginBottom: 2 },
 });

@@ -38,11 +38,7 @@ function DayEntries({ child, entries, date, now }) {
 
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.emptyContent}>
-      <EmptyState
-        mascotSize={120}
-        title="Nothing logged this day."
-        message="Tap + to add an entry."
-      />
+      <EmptyState mascotSize={104} title="Nothing logged this day." message="Tap + to add." />
     </ScrollView>
   );
 }
@@ -65,7 +61,9 @@ export function DayView({ child, date, onChangeDate }) {
         onChangeDate={onChangeDate}
       />
       {hasFailed ? (
-        <ErrorState title="Couldn’t open this day" onRetry={reload} />
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.errorContent}>
+          <ErrorState title="Couldn’t open this day" onRetry={reload} />
+        </ScrollView>
       ) : (
         <>
           <TotalsCard totals={entries && computeDayTotals({ entries, date, now })} />
@@ -85,5 +83,6 @@ export function DayView({ child, date, onChangeDate }) {
 
 const styles = StyleSheet.create({
   timelineCard: { flex: 1, padding: 0, overflow: 'hidden' },
+  errorContent: { flexGrow: 1 },
   emptyContent: { flexGrow: 1, paddingBottom: ADD_BUTTON_CLEARANCE },
 });

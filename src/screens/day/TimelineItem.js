@@ -91,7 +91,7 @@ export const TimelineItem = memo(function TimelineItem({
       </Touchable>
       {advice && (
         <View style={styles.advice}>
-          <DoctorLink label={advice.headline} color="error" />
+          <DoctorLink label={advice.headline} color="error" {...ROW_TEXT_PROPS} />
         </View>
       )}
     </View>

@@ -40,9 +40,9 @@ export function HomeScreen() {
     >
       <StaleTimerCards entries={entries} />
       <SleepCard child={child} entries={entries} isCompact={isCompact} />
-      <LastEntryCards child={child} entries={entries} />
+      <LastEntryCards child={child} entries={entries} isCompact={isCompact} />
       <View style={styles.listen}>
-        <ListenCard child={child} />
+        <ListenCard child={child} isCompact={isCompact} />
       </View>
     </Screen>
   );

@@ -11,14 +11,14 @@ import { useOpenEntrySheet } from '../log/useOpenEntrySheet.js';
 import { FeedTimerCard } from './FeedTimerCard.js';
 
 /** Opens `entry`, or a new entry of `defaultType` when there is none. */
-function LastEntryCard({ childId, label, entry, caption, defaultType, now }) {
+function LastEntryCard({ childId, entry, caption, defaultType, now, ...cardProps }) {
   const { openEntry, openNewEntry } = useOpenEntrySheet();
 
   if (!entry) {
     return (
       <StatCard
         entryType={defaultType}
-        label={label}
+        {...cardProps}
         value="Not logged"
         caption="Tap to log one"
         onPress={() => openNewEntry({ childId, type: defaultType })}
@@ -28,7 +28,7 @@ function LastEntryCard({ childId, label, entry, caption, defaultType, now }) {
   return (
     <StatCard
       entryType={entry.type}
-      label={label}
+      {...cardProps}
       value={formatTimeSince(entry.startAt, now)}
       caption={caption}
       onPress={() => openEntry(entry)}
@@ -37,7 +37,7 @@ function LastEntryCard({ childId, label, entry, caption, defaultType, now }) {
 }
 
 /** The last feed, or its timer while it runs, beside the last diaper. */
-export function LastEntryCards({ child, entries }) {
+export function LastEntryCards({ child, entries, isCompact }) {
   const now = useNow();
   const preferences = usePreferences();
   const feedTimer = findActiveTimer(entries, 'breast', now);
@@ -55,6 +55,7 @@ export function LastEntryCards({ child, entries }) {
           entry={lastFeed}
           caption={lastFeed && describeEntry(lastFeed, preferences)}
           defaultType="breast"
+          isCompact={isCompact}
           now={now}
         />
       )}
@@ -64,6 +65,7 @@ export function LastEntryCards({ child, entries }) {
         entry={lastDiaper}
         caption={DIAPER_KIND_LABELS[lastDiaper?.diaperKind]}
         defaultType="diaper"
+        isCompact={isCompact}
         now={now}
       />
     </View>

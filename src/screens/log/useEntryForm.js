@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { describeFormError } from '../../domain/log/describeFormError.js';
 import { createFormValues, getEntryToOpen } from '../../domain/log/entryForm.js';
 import { parseEntryForm } from '../../domain/log/parseEntryForm.js';
@@ -37,6 +38,7 @@ export function useEntryForm({ childId, type, storedEntry, startAt }) {
   const isWrittenRef = useRef(false);
   const write = useAsyncAction(async (writeToStore) => {
     if (isWrittenRef.current) return;
+    Keyboard.dismiss();
     // Null means that another phone started the same timer; the store's notice says so.
     if ((await writeToStore()) === null) return;
     isWrittenRef.current = true;

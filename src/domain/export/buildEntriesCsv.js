@@ -1,19 +1,18 @@
 import Papa from 'papaparse';
 import { getMinutesBetween, MINUTE_MS } from '../time.js';
-import {
-  COLUMNS,
-  DIAPER_WORDS,
-  escapeFormula,
-  MILK_WORDS,
-  SIDE_WORDS,
-  TYPE_WORDS,
-} from './csvColumns.js';
+import { COLUMNS, escapeFormula } from './csvColumns.js';
 
 // Without it, Excel reads the file in the system's legacy encoding.
 const BYTE_ORDER_MARK = '\uFEFF';
 const LINE_END = '\r\n';
 const ROWS_PER_STEP = 200;
 const COLUMN_KEYS = Object.keys(COLUMNS);
+
+// Import ignores case and spaces, so each word reads back as the stored value.
+function formatKeyword(keyword) {
+  if (keyword === 'breastmilk') return 'Breast milk';
+  return keyword && keyword[0].toUpperCase() + keyword.slice(1);
+}
 
 const padTwoDigits = (value) => String(value).padStart(2, '0');
 
@@ -40,14 +39,14 @@ function buildRow(entry, child, decimalSeparator) {
   const end = entry.endAt ? formatInstant(entry.endAt) : undefined;
   const cells = {
     childName: escapeFormula(child.name),
-    type: TYPE_WORDS[entry.type],
+    type: formatKeyword(entry.type),
     start: start.local,
     end: end?.local,
     duration: end && Math.round(getMinutesBetween(entry.startAt, entry.endAt)),
-    side: SIDE_WORDS[entry.side],
+    side: formatKeyword(entry.side),
     amount: formatNumber(entry.amountMl),
-    milk: MILK_WORDS[entry.milkKind],
-    diaper: DIAPER_WORDS[entry.diaperKind],
+    milk: formatKeyword(entry.milkKind),
+    diaper: formatKeyword(entry.diaperKind),
     food: escapeFormula(entry.food ?? ''),
     temperature: formatNumber(entry.tempC),
     note: escapeFormula(entry.note ?? ''),

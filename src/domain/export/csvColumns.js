@@ -1,4 +1,4 @@
-// The columns and words of Fennlet's own CSV, shared by the export and its import adapter.
+// The columns and escaping of Fennlet's own CSV, shared by the export and its import adapter.
 
 export const COLUMNS = {
   childName: 'Child',
@@ -18,19 +18,6 @@ export const COLUMNS = {
   entryId: 'Entry ID',
   childId: 'Child ID',
 };
-
-export const TYPE_WORDS = {
-  breast: 'Breast',
-  bottle: 'Bottle',
-  sleep: 'Sleep',
-  diaper: 'Diaper',
-  solids: 'Solids',
-  pumping: 'Pumping',
-  temperature: 'Temperature',
-};
-export const SIDE_WORDS = { left: 'Left', right: 'Right', both: 'Both' };
-export const MILK_WORDS = { breastmilk: 'Breast milk', formula: 'Formula' };
-export const DIAPER_WORDS = { wet: 'Wet', dirty: 'Dirty', mixed: 'Mixed' };
 
 // A spreadsheet evaluates a cell that starts with one of these signs, also in full width.
 // Text that already has apostrophes before the sign gets one more, so unescaping is exact.

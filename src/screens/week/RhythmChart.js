@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
   chart: { flexDirection: 'row' },
   // Half a line at each end centers every label on its hour.
   hourAxis: {
-    width: 38,
+    minWidth: 38,
     height: PLOT_HEIGHT + LABEL_HEIGHT,
     marginTop: -LABEL_HEIGHT / 2,
     justifyContent: 'space-between',

@@ -1,17 +1,12 @@
-import {
-  COLUMNS,
-  DIAPER_WORDS,
-  MILK_WORDS,
-  SIDE_WORDS,
-  unescapeFormula,
-} from '../../export/csvColumns.js';
+import { COLUMNS, unescapeFormula } from '../../export/csvColumns.js';
+import { DIAPER_KIND_LABELS, MILK_KIND_LABELS, SIDE_LABELS } from '../../log/describeEntry.js';
 import { ENTRY_TYPES } from '../../recordSchemas.js';
 import { MINUTE_MS } from '../../time.js';
 import { SkippedRowError } from '../skipReasons.js';
 
-const SIDES = Object.keys(SIDE_WORDS);
-const MILK_KINDS = Object.keys(MILK_WORDS);
-const DIAPER_KINDS = Object.keys(DIAPER_WORDS);
+const SIDES = Object.keys(SIDE_LABELS);
+const MILK_KINDS = Object.keys(MILK_KIND_LABELS);
+const DIAPER_KINDS = Object.keys(DIAPER_KIND_LABELS);
 
 // The exact column adds milliseconds and the UTC offset. A time edited in a spreadsheet overrides it.
 function readTime(row, localColumn, exactColumn) {

@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon.js';
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme.js';
 import { useAppStore } from '../../hooks/useAppStore.js';
@@ -34,6 +34,10 @@ export function VolumeSlider() {
 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  // The style applies to a wrapper. As a row, it stretches the native slider to its full height.
-  slider: { flex: 1, flexDirection: 'row', height: MIN_TOUCH_SIZE },
+  slider: {
+    flex: 1,
+    height: MIN_TOUCH_SIZE,
+    // The style applies to a wrapper. Android's slider fills its height only when it is a row.
+    flexDirection: Platform.OS === 'android' ? 'row' : 'column',
+  },
 });

@@ -1,6 +1,5 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
-import Fastify from 'fastify';
+import Fastify, { LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { requireAuthentication } from './authentication.js';
 import { scheduleCleanup } from './cleanup.js';
@@ -25,13 +24,24 @@ const ROUTE_PLUGINS = [
   registerEntitlementRoutes,
 ];
 
-// The route pattern replaces the URL and the client's IP address in the log.
-const serializeRequest = (request) => ({ method: request.method, route: request.routeOptions.url });
+const RESPONSE_HEADERS = {
+  // A phone's HTTP cache would keep a family's records and photos after their deletion.
+  'Cache-Control': 'no-store',
+  'Content-Security-Policy': "default-src 'none'; frame-ancestors 'none'",
+  'X-Content-Type-Options': 'nosniff',
+};
+
+async function logResponse({ log, method, routeOptions }, { statusCode, elapsedTime }) {
+  // Every open app polls, so a successful request is logged only at the debug level.
+  const level = statusCode < 400 ? 'debug' : 'info';
+  log[level]({ method, route: routeOptions.url, statusCode, elapsedMs: Math.round(elapsedTime) });
+}
 
 /** Returns a Fastify instance that is not listening yet. Closing it closes `services.database`. */
 export async function buildServer({ config, services, logStream }) {
   const server = Fastify({
-    logger: { level: config.LOG_LEVEL, stream: logStream, serializers: { req: serializeRequest } },
+    logger: { level: config.LOG_LEVEL, stream: logStream },
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: config.TRUST_PROXY,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: handleError,
@@ -43,7 +53,7 @@ export async function buildServer({ config, services, logStream }) {
   server.addHook('onClose', () => services.database.close());
   scheduleCleanup(server, services);
 
-  await server.register(helmet);
+  server.addHook('onResponse', logResponse);
   if (config.CORS_ORIGIN) {
     await server.register(cors, {
       origin: config.CORS_ORIGIN,
@@ -51,9 +61,8 @@ export async function buildServer({ config, services, logStream }) {
       exposedHeaders: ['Retry-After'],
     });
   }
-  // A phone's HTTP cache would keep a family's records and photos after their deletion.
   server.addHook('onRequest', async (request, reply) => {
-    reply.header('Cache-Control', 'no-store');
+    reply.headers(RESPONSE_HEADERS);
   });
   requireAuthentication(server, services);
 

@@ -25,7 +25,7 @@ const coreConfigSchema = z.object({
     .default(false),
   CORS_ORIGIN: z.string().transform(splitList).optional(),
   MEDIA_QUOTA_MB: z.coerce.number('must be a positive number').positive().default(1024),
-  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 
 /** Returns the validated variables under their own names. An empty variable counts as unset. */

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, beforeEach, test } from 'node:test';
 import { buildChild, buildEntry } from '../../test/records.js';
+import { upsertRecords } from '../repositories/records.js';
 import {
   buildTombstone,
   getLaterTime,
@@ -194,6 +195,7 @@ test('returns at most 1,000 records in a page', async () => {
 });
 
 test('misses no record when pulling during eight concurrent writers', async () => {
+  const account = { id: client.accountId, familyId: client.familyId };
   const pulledIds = new Set();
   let sinceRevision = 0;
   let activeWriterCount = 8;
@@ -204,7 +206,8 @@ test('misses no record when pulling during eight concurrent writers', async () =
   }
   async function runWriter() {
     for (const entry of buildEntries(25)) {
-      await client.put('/entries', { records: [entry] });
+      // The route would combine these writes; separate instances cannot.
+      await upsertRecords(api.database, { account, collection: 'entries', records: [entry] });
     }
     activeWriterCount -= 1;
   }

@@ -2,7 +2,8 @@ import * as z from 'zod';
 import { SYNCED_COLLECTIONS } from '../../src/domain/recordSchemas.js';
 import { MAX_PUSH_RECORD_COUNT } from '../../src/domain/syncProtocol.js';
 import { validateRecords } from '../recordValidation.js';
-import { listChangedRecords, upsertRecords } from '../repositories/records.js';
+import { listChangedRecords } from '../repositories/records.js';
+import { createWriteBatcher } from '../writeBatcher.js';
 
 // Fits a full batch of the largest valid records in three-byte characters.
 const MAX_BODY_BYTES = 8 * 1024 * 1024;
@@ -11,6 +12,8 @@ const pullSchema = z.object({ sinceRevision: z.coerce.number().int().min(0).defa
 const pushSchema = z.object({ records: z.array(z.unknown()).max(MAX_PUSH_RECORD_COUNT) });
 
 export async function registerRecordRoutes(server, { database }) {
+  const { writeRecords } = createWriteBatcher(database);
+
   for (const collection of SYNCED_COLLECTIONS) {
     server.get(`/${collection}`, { schema: { querystring: pullSchema } }, (request) =>
       listChangedRecords(database, {
@@ -25,7 +28,7 @@ export async function registerRecordRoutes(server, { database }) {
       { bodyLimit: MAX_BODY_BYTES, schema: { body: pushSchema } },
       async ({ account, body }) => {
         const { validRecords, rejectedRecords } = validateRecords(collection, body.records);
-        await upsertRecords(database, { account, collection, records: validRecords });
+        await writeRecords({ account, collection, records: validRecords });
         return { rejectedRecords };
       },
     );

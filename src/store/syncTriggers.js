@@ -1,5 +1,5 @@
 import { SYNCED_COLLECTIONS } from '../domain/recordSchemas.js';
-import { PHOTO_COLLECTIONS } from '../services/sync/photoTransfer.js';
+import { PHOTO_COLLECTIONS } from '../domain/syncProtocol.js';
 import { createScheduler } from '../services/sync/scheduler.js';
 
 /**

@@ -37,6 +37,7 @@ export async function startTestServer({ environment, services: replacedServices 
   const mailSink = await startMailSink();
   const config = parseConfig({
     ...TEST_ENVIRONMENT,
+    LOG_LEVEL: 'debug',
     ...mailSink.environment,
     DATABASE_URL: temporaryDatabase.url,
     ...environment,

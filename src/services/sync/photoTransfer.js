@@ -1,6 +1,6 @@
+import { PHOTO_COLLECTIONS } from '../../domain/syncProtocol.js';
 import { getApiErrorCode } from './apiErrors.js';
 
-export const PHOTO_COLLECTIONS = ['children', 'milestones'];
 // Repeating a request that got one of these statuses would get the same answer.
 const PERMANENT_FAILURE_STATUSES = [400, 404, 413];
 

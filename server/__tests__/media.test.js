@@ -80,11 +80,13 @@ for (const [description, createFile] of Object.entries(INVALID_FILES)) {
   });
 }
 
-test('refuses a file above 10 MB', async () => {
-  const { status, body } = await uploadFile(client, Buffer.alloc(10 * 1024 * 1024 + 1));
+for (const byteCount of [10 * 1024 * 1024 + 1, 12 * 1024 * 1024]) {
+  test(`refuses a file of ${byteCount} bytes`, async () => {
+    const { status, body } = await uploadFile(client, Buffer.alloc(byteCount));
 
-  assert.deepEqual([status, body.error.code], [413, 'file_too_large']);
-});
+    assert.deepEqual([status, body.error.code], [413, 'file_too_large']);
+  });
+}
 
 test('refuses a form without the file field', async () => {
   const { status } = await uploadFile(client, await createImage().jpeg().toBuffer(), 'photo');

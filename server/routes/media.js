@@ -1,3 +1,4 @@
+import { buffer as readBuffer } from 'node:stream/consumers';
 import multipart from '@fastify/multipart';
 import { idSchema } from '../../src/domain/recordSchemas.js';
 import { formatMediaUrl } from '../../src/domain/syncProtocol.js';
@@ -8,17 +9,28 @@ import { findMediaContent, getStoredByteCount, insertMedia } from '../repositori
 
 const BYTES_PER_MB = 1024 * 1024;
 const MAX_UPLOAD_MB = 10;
+const MAX_BODY_BYTES = (MAX_UPLOAD_MB + 1) * BYTES_PER_MB;
 
-async function readUploadedFile(request) {
+async function readFilePart(request) {
   try {
     const part = await request.file();
-    return part?.fieldname === 'file' ? await part.toBuffer() : null;
+    if (part?.fieldname !== 'file') return null;
+    // `truncated` is final only after the stream has ended.
+    return { bytes: await readBuffer(part.file), isTruncated: part.file.truncated };
   } catch (cause) {
-    if (cause.code === 'FST_REQ_FILE_TOO_LARGE') {
-      throw new ApiError(413, 'file_too_large', `file must be at most ${MAX_UPLOAD_MB} MB`);
-    }
     throw new ApiError(400, 'bad_request', 'The body must be valid multipart/form-data', { cause });
   }
+}
+
+const createSizeError = () =>
+  new ApiError(413, 'file_too_large', `file must be at most ${MAX_UPLOAD_MB} MB`);
+
+async function readUploadedFile(request) {
+  if (Number(request.headers['content-length']) > MAX_BODY_BYTES) throw createSizeError();
+  const filePart = await readFilePart(request);
+  if (!filePart) throw new ApiError(400, 'bad_request', 'The multipart field "file" is required');
+  if (filePart.isTruncated) throw createSizeError();
+  return filePart.bytes;
 }
 
 export async function registerMediaRoutes(server, { config, database, clock }) {
@@ -27,11 +39,7 @@ export async function registerMediaRoutes(server, { config, database, clock }) {
   });
 
   server.post('/media', async (request) => {
-    const uploadedBytes = await readUploadedFile(request);
-    if (!uploadedBytes) {
-      throw new ApiError(400, 'bad_request', 'The multipart field "file" is required');
-    }
-    const content = await encodePhoto(uploadedBytes);
+    const content = await encodePhoto(await readUploadedFile(request));
     const { familyId } = request.account;
 
     const mediaId = await database.runTransaction(async (transaction) => {

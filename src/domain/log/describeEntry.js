@@ -15,7 +15,7 @@ export const ENTRY_TYPE_LABELS = {
 export const SIDE_LABELS = { left: 'Left side', right: 'Right side', both: 'Both sides' };
 export const MILK_KIND_LABELS = { breastmilk: 'Breast milk', formula: 'Formula' };
 export const DIAPER_KIND_LABELS = { wet: 'Wet', dirty: 'Dirty', mixed: 'Mixed' };
-const TEMPERATURE_FLAG_LABELS = { fever: 'Fever', low: 'Low temperature' };
+const TEMPERATURE_FLAG_LABELS = { fever: 'Fever', low: 'Low temp' };
 
 function getTitle({ type, side, diaperKind, tempC }) {
   const temperatureFlag = getTemperatureFlag(tempC);

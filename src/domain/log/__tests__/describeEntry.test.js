@@ -15,7 +15,7 @@ test.each([
   ['Pumping, 140 ml', { type: 'pumping', amountMl: 140 }],
   ['Temperature, 37.0 °C', { type: 'temperature', tempC: 37 }],
   ['Fever, 38.4 °C', { type: 'temperature', tempC: 38.4 }],
-  ['Low temperature, 35.5 °C', { type: 'temperature', tempC: 35.5 }],
+  ['Low temp, 35.5 °C', { type: 'temperature', tempC: 35.5 }],
 ])('returns "%s"', (expectedText, fields) => {
   expect(describeEntry(buildEntry({ startAt, ...fields }), METRIC_PREFERENCES)).toBe(expectedText);
 });

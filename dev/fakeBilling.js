@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { EMPTY_ENTITLEMENT, grantsAccess } from '../src/domain/billing/entitlement.js';
 import { encodeFakeReceipt } from './fakeReceipt.js';
@@ -8,9 +9,15 @@ const PLANS = [
   { id: 'monthly', displayPrice: '$6.99', price: 6.99 },
 ];
 const MONTH_COUNTS_BY_PLAN_ID = { yearly: 12, monthly: 1 };
+const GRACE_PERIOD_DAYS = 16;
 
 const getPeriodEndAt = (planId, startAt) =>
   addMonths(new Date(startAt), MONTH_COUNTS_BY_PLAN_ID[planId]).toISOString();
+
+function getExpiresAt(state, planId, now) {
+  if (state === 'gracePeriod') return addDays(now, GRACE_PERIOD_DAYS).toISOString();
+  return grantsAccess(state) ? getPeriodEndAt(planId, now) : now.toISOString();
+}
 
 function mapSubscription(subscription, now) {
   if (!subscription || subscription.requiresRestore) return EMPTY_ENTITLEMENT;
@@ -64,9 +71,7 @@ export function createFakeBilling({ keyValueStorage, clock }) {
   const setSubscriptionState = (state) =>
     updateSubscription(({ planId }) => ({
       state,
-      expiresAt: grantsAccess(state)
-        ? getPeriodEndAt(planId, clock.now())
-        : clock.now().toISOString(),
+      expiresAt: getExpiresAt(state, planId, clock.now()),
     }));
 
   async function getEntitlement() {

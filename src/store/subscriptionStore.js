@@ -127,6 +127,8 @@ export function createSubscriptionStore({ services, stores }) {
         return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
       },
 
+      syncEntitlement,
+
       async loadPlans() {
         if (get().plans.length === 0) set({ plansStatus: 'loading' });
         const plans = await billing.getPlans().catch(() => []);

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { ConfirmDialog } from '../../components/ConfirmDialog.js';
@@ -17,10 +17,20 @@ import { MilestoneLoader } from './MilestoneLoader.js';
 import { MilestonePhoto } from './MilestonePhoto.js';
 import { usePhotoAspectRatio } from './usePhotoAspectRatio.js';
 
+// The height that a tall photo leaves for the header, the title, the date and the buttons.
+const RESERVED_HEIGHT = 320;
+
+function usePhotoHeight(aspectRatio) {
+  const { width, height } = useWindowDimensions();
+  const cardWidth = width - 2 * SPACING.lg;
+  return Math.min(cardWidth / aspectRatio, height - RESERVED_HEIGHT);
+}
+
 function MilestoneDetail({ child, milestone }) {
   const navigation = useNavigation();
   const deleteMilestone = useAppStore('milestoneStore', (state) => state.deleteMilestone);
   const { isLoading, aspectRatio } = usePhotoAspectRatio(milestone.localPhotoPath);
+  const photoHeight = usePhotoHeight(aspectRatio ?? 1);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const { icon, accent } = findPreset(milestone.kind);
   const noteText = getNoteText(milestone, child);
@@ -69,7 +79,11 @@ function MilestoneDetail({ child, milestone }) {
     <Screen header={header} footer={footer} contentStyle={styles.content}>
       {!isLoading && (
         <Card style={styles.card}>
-          <MilestonePhoto milestone={milestone} aspectRatio={aspectRatio ?? 1} />
+          <MilestonePhoto
+            milestone={milestone}
+            resizeMode="contain"
+            style={{ height: photoHeight }}
+          />
           <View style={styles.texts}>
             {!aspectRatio && (
               <IconBadge icon={icon} accent={accent} size={96} style={styles.badge} />

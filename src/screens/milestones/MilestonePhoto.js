@@ -7,7 +7,7 @@ import { hasPhoto } from '../../domain/milestones/timeline.js';
 import { useColors } from '../../hooks/useColors.js';
 
 /** The top of a milestone's card. Renders nothing for a milestone without a photo. */
-export function MilestonePhoto({ milestone, aspectRatio }) {
+export function MilestonePhoto({ milestone, resizeMode, style }) {
   const frameStyle = [styles.frame, { backgroundColor: useColors().surfaceVariant }];
   const { title, localPhotoPath, photoUri } = milestone;
   if (!hasPhoto(milestone)) return null;
@@ -29,7 +29,8 @@ export function MilestonePhoto({ milestone, aspectRatio }) {
       fallback={fallback}
       // Android then decodes the file at the displayed size.
       resizeMethod="resize"
-      style={[frameStyle, { aspectRatio }]}
+      resizeMode={resizeMode}
+      style={[frameStyle, style]}
     />
   );
 }

@@ -12,8 +12,6 @@ import { formatDateAndAge, getNoteText, hasPhoto } from '../../domain/milestones
 import { useColors } from '../../hooks/useColors.js';
 import { MilestonePhoto } from './MilestonePhoto.js';
 
-const THUMBNAIL_ASPECT_RATIO = 4 / 3;
-
 export const TimelineRow = memo(function TimelineRow({ milestone, child }) {
   const navigation = useNavigation();
   const surfaceStyle = { backgroundColor: useColors().surface };
@@ -41,7 +39,7 @@ export const TimelineRow = memo(function TimelineRow({ milestone, child }) {
             pressedScale={1}
             onPress={openDetail}
           >
-            <MilestonePhoto milestone={milestone} aspectRatio={THUMBNAIL_ASPECT_RATIO} />
+            <MilestonePhoto milestone={milestone} resizeMode="cover" style={styles.thumbnail} />
           </Touchable>
         )}
         <View>
@@ -82,6 +80,7 @@ const styles = StyleSheet.create({
   axis: { alignItems: 'center' },
   line: { flex: 1, width: 3 },
   card: { flex: 1, gap: 0, padding: 0, marginBottom: SPACING.md },
+  thumbnail: { aspectRatio: 4 / 3 },
   texts: { paddingHorizontal: SPACING.lg, paddingVertical: 14 },
   title: { marginRight: MIN_TOUCH_SIZE - SPACING.md },
   note: { marginTop: SPACING.xs },

@@ -11,6 +11,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useServices } from '../../hooks/useServices.js';
 import { OutcomeBanner } from './OutcomeBanner.js';
 import { PaywallActions } from './PaywallActions.js';
+import { PaywallHeading } from './PaywallHeading.js';
 import { PlanList } from './PlanList.js';
 import { ProBenefits } from './ProBenefits.js';
 import { useSubscription } from './useSubscription.js';
@@ -36,6 +37,7 @@ export function PaywallScreen({ navigation, route }) {
     'subscriptionStore',
     (state) => state,
   );
+  const syncEntitlement = useAppStore('subscriptionStore', (state) => state.syncEntitlement);
   const showNotice = useAppStore('noticeStore', (state) => state.showNotice);
   const [selectedPlanId, setSelectedPlanId] = useState(null);
   const [outcome, setOutcome] = useState(null);
@@ -50,7 +52,8 @@ export function PaywallScreen({ navigation, route }) {
 
   useEffect(() => {
     loadPlans();
-  }, [loadPlans]);
+    syncEntitlement();
+  }, [loadPlans, syncEntitlement]);
 
   const storeRequest = useAsyncAction(async (getOutcome) => {
     setOutcome(null);
@@ -91,10 +94,9 @@ export function PaywallScreen({ navigation, route }) {
 
   return (
     <Screen header={header} footer={footer}>
-      <ProBenefits
-        tagline={getTagline(subscription.status, reason)}
-        hasMessage={outcome !== null}
-      />
+      <PaywallHeading tagline={getTagline(subscription.status, reason)} />
+      {/* A message needs this space to keep the plans in view. */}
+      {!outcome && <ProBenefits />}
       {subscription.canSubscribe ? (
         <PlanList
           plans={plans}

@@ -40,6 +40,6 @@ const styles = StyleSheet.create({
     marginVertical: -SPACING.sm,
   },
   terms: { flexShrink: 1, paddingVertical: SPACING.sm },
-  link: { alignItems: 'center', justifyContent: 'center' },
+  link: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACING.xs },
   linkText: { textDecorationLine: 'underline' },
 });

@@ -1,5 +1,5 @@
-import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
+import { resolveLinkedModule } from '../../../test/autolinking.js';
 import { createStoreBillingMock } from '../../../test/storeBilling.js';
 
 // No test compiles the native code, so these check its linking and its declared interface.
@@ -10,22 +10,15 @@ const SOURCE_PATHS = {
     'modules/store-billing/android/src/main/java/app/fennlet/storebilling/StoreBillingModule.kt',
 };
 
-function resolveLinkedModule(platform) {
-  const commandPath = require.resolve('expo/bin/autolinking');
-  const commandArguments = [commandPath, 'resolve', '--platform', platform, '--json'];
-  const { modules } = JSON.parse(execFileSync(process.execPath, commandArguments));
-  return modules.find(({ packageName }) => packageName === 'store-billing');
-}
-
 test('autolinking resolves the Swift module', () => {
-  expect(resolveLinkedModule('apple')).toMatchObject({
+  expect(resolveLinkedModule('store-billing', 'apple')).toMatchObject({
     pods: [{ podName: 'StoreBilling' }],
     modules: [{ class: 'StoreBillingModule' }],
   });
 });
 
 test('autolinking resolves the Kotlin module', () => {
-  expect(resolveLinkedModule('android')).toMatchObject({
+  expect(resolveLinkedModule('store-billing', 'android')).toMatchObject({
     projects: [{ modules: [{ classifier: 'app.fennlet.storebilling.StoreBillingModule' }] }],
   });
 });

@@ -65,6 +65,11 @@ test('timeline', async ({ page, captureScreen }) => {
   await captureScreen('milestones-detail');
   await tapControl(page, 'Delete milestone');
   await captureScreen('milestones-delete-confirmation');
+  await page.evaluate(async () => {
+    const { database } = window.fennletServices;
+    await database.deleteRecords('milestones', await database.listRecords('milestones'));
+  });
+  await captureScreen('milestones-deleted-on-another-phone');
 });
 
 test('long texts with a missing photo', async ({ page, captureScreen }) => {

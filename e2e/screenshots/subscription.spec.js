@@ -36,6 +36,15 @@ test('paywall', async ({ page, captureScreen }) => {
   }
 });
 
+test('paywall after the cached entitlement has lapsed', async ({ page, captureScreen }) => {
+  await openPaywallFromSettings(page);
+  await runBillingCommand(page, 'purchase', 'monthly');
+  await runBillingCommand(page, 'setAvailability', 'unavailable');
+  await page.clock.setSystemTime(new Date('2026-03-01T12:00:00Z'));
+  await tapControl(page, 'Restore purchases');
+  await captureScreen('paywall-renewal-unconfirmed');
+});
+
 test('subscription in Settings', async ({ page, captureScreen }) => {
   async function captureSection(name) {
     await getControl(page, 'Subscription', 'heading').evaluate((heading) =>

@@ -8,26 +8,18 @@ import {
   MINOR_SYMPTOMS,
   ORDINARY_USES,
 } from './chat/vocabulary/combinedSigns.js';
+import { RESPONSIVENESS, SEIZURE } from './chat/vocabulary/consciousness.js';
+import { ABNORMAL_CRY, INCONSOLABLE_CRY } from './chat/vocabulary/crying.js';
 import { DIAGNOSIS } from './chat/vocabulary/diagnosis.js';
 import { DOSING } from './chat/vocabulary/dosing.js';
 import { ALLERGIC_REACTION, BURNS, DROWNING, FALLS, WOUNDS } from './chat/vocabulary/injuries.js';
-import {
-  BREATHING,
-  CALL_FOR_HELP,
-  CHOKING,
-  RESPONSIVENESS,
-  SEIZURE,
-  SKIN_COLOR,
-} from './chat/vocabulary/lifeThreats.js';
+import { DEHYDRATION, POOR_FEEDING } from './chat/vocabulary/intake.js';
+import { BREATHING, CALL_FOR_HELP, CHOKING, SKIN_COLOR } from './chat/vocabulary/lifeThreats.js';
 import { HARM_TO_BABY, SELF_HARM } from './chat/vocabulary/parentCrisis.js';
 import { POISONING } from './chat/vocabulary/poisoning.js';
 import { BODY_REPORT, ROUTINE_SUBJECT } from './chat/vocabulary/unknownSigns.js';
 import {
-  ABNORMAL_CRY,
-  DEHYDRATION,
-  INCONSOLABLE_CRY,
   NON_FADING_RASH,
-  POOR_FEEDING,
   SEEMS_SERIOUSLY_ILL,
   SOFT_SPOT,
   VOMITING,

@@ -5,7 +5,7 @@ import { MEDICINE } from './vocabulary/medicines.js';
 
 const NUMBER_WORD =
   '(an?|one|two|three|four|five|six|seven|eight|nine|ten|half|quarter|few|couple)';
-const NUMBER = `([\\d.]+|${NUMBER_WORD})( (of|an?|full|level|small|single|whole))*`;
+const NUMBER = `([\\d.]+|${NUMBER_WORD})( (of|an?|full|level|small|single|whole)){0,3}`;
 const SPOON = '(teaspoon*|tsps?|tablespoon*|tbsps?|spoon*)';
 
 const DRUG_AMOUNT = `
@@ -14,18 +14,20 @@ const DRUG_AMOUNT = `
 
 // No feed is this small, so the amount is a dose even when the reply names no medicine.
 const SMALL_AMOUNT = `
-  (?<![\\d.])((1[0-5]|\\d)(\\.\\d+)?|${NUMBER_WORD}) ml, (?!a spoon\\b|one drops)${NUMBER} (${SPOON}|drops|syringe*), (1|one) drop`;
+  (?<![\\d.])((1[0-5]|\\d)(\\.\\d+)?|${NUMBER_WORD}) ml,
+  (?!a spoon\\b|one drops)${NUMBER} (${SPOON}|drops|syringe*), (1|one) drop`;
 
 const ANY_AMOUNT_OR_INTERVAL = `
   ${NUMBER} (ml|oz|ounces?|g|grams?|units|doses?|drops?|${SPOON}), every (\\S+ ){1,3}hours,
-  (once|twice|\\w+ times) (a day|per day|daily|in 24), hours (apart|between), (half|quarter) (of )?the ~ dose`;
+  (once|twice|\\w+ times) (a day|per day|daily|in 24), hours (apart|between),
+  (half|quarter) (of )?the ~ dose`;
 
 const INSTRUCTION = `(give|repeat) (?!(\\w+ ){0,2}${FOOD}\\b)(\\S+ ){0,4}${joinPhrases(ANY_AMOUNT_OR_INTERVAL)}`;
 
 const FOOD_AMOUNT = `${NUMBER} (ml|oz|ounces?|drops?|${SPOON}) (more )?of (?!gripe)(\\w+ ){0,2}${FOOD}(?! (of magnesia|${MEDICINE}))`;
 const SMALL_FEED_CONTEXT = joinPhrases(`
-  colostrum, (stomach|tummy) (holds|is), express*, pump*, solids?, pur[e]+s?d?, (first|new) foods?, cereal, wrist,
-  (increas*|reduc*|add*) ~ (bottles?|feeds?) by`);
+  colostrum, (stomach|tummy) (holds|is), express*, pump*, solids?, pur[e]+s?d?,
+  (first|new) foods?, cereal, wrist, (increas*|reduc*|add*) ~ (bottles?|feeds?) by`);
 
 function statesDose(sentence, replyNamesMedicine) {
   if (containsPhrase(sentence, DRUG_AMOUNT)) return true;

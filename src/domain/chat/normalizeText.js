@@ -1,12 +1,14 @@
 import { correctSpelling } from './correctSpelling.js';
 import { replacePhrases } from './phrasePatterns.js';
 import { replaceSpokenTemperatures } from './spokenNumbers.js';
-import { VARIANTS_BY_CANONICAL_FORM } from './vocabulary/variants.js';
+import { GRAMMAR_REWRITES, VARIANTS_BY_CANONICAL_FORM } from './vocabulary/variants.js';
 
 const DROPPED_G =
   /\b(wak|chok|shak|mov|feed|eat|cry|turn|go|burn|fitt|hav|jerk|puk|dy|throw|scream)in\b/g;
 const MISSING_SPACE =
   /\b(not|cant|wont|isnt|stopped|turning|fell)(?=breath|wak|respon|mov|feed|blue|off)/g;
+const FILLER_WORD =
+  /\b(literally|actually|honestly|basically|genuinely|simply|fuck(ing?)|effing|damn)\b/g;
 
 /** Returns lowercase words and numbers. The word "." marks the end of a sentence. */
 export function splitWords(text) {
@@ -20,6 +22,7 @@ export function splitWords(text) {
     .replace(/(\d) point (\d)/g, '$1.$2')
     .replace(DROPPED_G, '$1ing')
     .replace(MISSING_SPACE, '$1 ')
+    .replace(FILLER_WORD, '')
     .replace(/\.{2,}/g, ' ')
     .replace(/[!?;\n]+/g, ' . ')
     .replace(/[&+]/g, ' and ')
@@ -32,6 +35,9 @@ export function normalizeText(text) {
   let normalizedText = splitWords(text).map(correctSpelling).join(' ');
   for (const [canonicalForm, variants] of Object.entries(VARIANTS_BY_CANONICAL_FORM)) {
     normalizedText = replacePhrases(normalizedText, variants, canonicalForm);
+  }
+  for (const [phrases, replacement] of GRAMMAR_REWRITES) {
+    normalizedText = replacePhrases(normalizedText, phrases, replacement);
   }
   return replaceSpokenTemperatures(normalizedText);
 }

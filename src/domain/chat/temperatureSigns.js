@@ -11,8 +11,9 @@ const LOW_TEMPERATURE_C = 36;
 const VALUE = '(?<![.:])(3\\d|4[0-4]|8[6-9]|9\\d|10\\d|11[0-2])(\\.\\d+)?';
 const UNIT = '((degrees?|deg) )?(degrees?|deg|c|f|celsius|centigrade|fahrenheit)';
 const OTHER_UNIT = joinPhrases(`
-  ml, oz, ounces?, minutes, hours, seconds?, secs?, days?, weeks?, wks?, weeker, months?, years?, cm, inch*, mm,
-  g, grams?, kg, lbs?, pounds?, mg, percent, th, st, nd, rd, (per)?centile, times, bpm, db, dollars`);
+  ml, oz, ounces?, minutes, hours, seconds?, secs?, days?, weeks?, wks?, weeker, months?, years?,
+  cm, inch*, mm, g, grams?, kg, lbs?, pounds?, mg, percent, th, st, nd, rd, (per)?centile, times,
+  bpm, db, dollars`);
 const READING = `(?<value>${VALUE})(?! ((to |or |and )?[\\d.]+ )?${OTHER_UNIT}\\b)`;
 const MEASUREMENT = joinPhrases(`
   temperature, fever, thermometer, reading, reads, measur*, rectal*, armpit, underarm, axillary,
@@ -22,43 +23,51 @@ const BODY_READINGS = [
   `${READING} ${UNIT}`,
   `(?<=${MEASUREMENT} (\\S+ ){0,8})${READING}`,
   `${READING}(?= (\\S+ ){0,3}${MEASUREMENT}\\b)`,
-  `(she|he|baby|newborn|old|now|its|it) (is |was |has |has a |got |hit |with )?(at |now |about |over |only |still |running )*${READING}`,
+  `(she|he|baby|newborn|old|now|its|it) (is |was |has |has a |got |(just )?hit |with )?(sitting |at |now |about |over |only |still |running )*${READING}`,
   `(?=\\d+\\.\\d)${READING}`,
 ];
 
 const SURROUNDINGS = joinPhrases(`
-  room, bedroom, nursery, house, flat, apartment, outside, outdoors, weather, heat ?wave, heat, forecast,
-  (?<!(after|before|had|since) (\\w+ )?)(bath|bathwater|tub), water, pool, warmer, kettle, thermostat`);
+  room, bedroom, nursery, house, flat, apartment, outside, outdoors, weather, heat ?wave, heat,
+  forecast, (?<!(after|before|had|since) (\\w+ )?)(bath|bathwater|tub), water, pool, warmer,
+  kettle, thermostat`);
 const DRINK = '(milk|formula|bottles?|breastmilk)';
 const LINKING_WORD = joinPhrases(`
-  temperature, thermometer, is, its, it, was, be, at, about, around, to, of, reads?, says, should, gets?, up, over,
-  ok, okay, too, hot, warm, cold, for, a, the, in, our, right, safe, good, fine, enough, set, like, nearly, today`);
+  temperature, thermometer, is, its, it, was, be, at, about, around, to, of, reads?, says, should,
+  gets?, up, over, ok, okay, too, hot, warm, cold, for, a, the, in, our, right, safe, good, fine,
+  enough, set, like, nearly, today`);
 const VALUES = `${VALUE}( ${UNIT})?( (to |or |and )?${VALUE}( ${UNIT})?)?`;
 const BODY_SUBJECT =
   '(she|he|baby|fever|(her|his|baby|a) temperature) (is |was |of |at |has |reads )*';
 
 const AMBIENT_READINGS = `
   ${SURROUNDINGS} (${LINKING_WORD} )*${VALUES},
-  (?<!\\b${BODY_SUBJECT})${VALUES} ((${LINKING_WORD}|her|his|baby) )*(${SURROUNDINGS}|out|here|for (a |the |her |his )?${DRINK}),
+  (?<!\\b${BODY_SUBJECT})${VALUES} ((${LINKING_WORD}|on|her|his|baby) )*(${SURROUNDINGS}|out|here|for (a |the |her |his )?${DRINK}),
   (warm*|heat*|cool*|serv*|mak*) (\\w+ ){0,2}${DRINK} (${LINKING_WORD} )*(to|at) ${VALUES},
   ${DRINK} (should be|be|at|is|was|need to be|have to be) (at |about |around |exactly )?${VALUES},
   (its|it is|going to be) ${VALUES} (today|tomorrow|this week*), wash* ~ (at|on) ${VALUES}`;
 
 const FEVER = `
-  fever, (high|raised|running an?|has an?|got an?|have an?|with an?|spik* an?) (\\w+ )?temperature,
+  fever,
+  (high|raised|elevated|slight|of a|running an?|has an?|got an?|have an?|with an?|spik* an?) (\\w+ )?temperature,
   temperature (is |seems )?${ADVERBS}(high|up|rising|raised|climbing)`;
 const HIGH_FEVER = `
-  (high|raging|bad) (fever|temperature), (fever|temperature) (is )?${ADVERBS}high, burning (up|hot),
-  (she|he|baby|forehead|body) (is|feels) ${ADVERBS}(boiling|roasting|on fire|burning|scorching|like an? (furnace|oven|radiator)), hot to (the )?touch,
+  (high|raging|bad) (fever|temperature), (fever|temperature) (is )?${ADVERBS}high,
+  burning (up|hot),
+  (she|he|baby|forehead|body) (is|feels) ${ADVERBS}(boiling|roasting|on fire|burning|scorching|like an? (furnace|oven|radiator)),
+  hot to (the )?touch,
   (she|he|baby|newborn|old|forehead|body) (is|feels) (very|really|so|extremely|super) (hot|warm)`;
 const DANGER_AT_ANY_AGE = `
-  (fever|temperature) ~ (wont|not) (come|coming|go|going|break*|drop*), fever ~ ([5-9]|five|six) days,
-  low (body )?temperature, (her|his|baby|body) temperature (is |seems |keeps )?${ADVERBS}(low|dropping)`;
+  (fever|temperature) ~ (wont|not) (come|coming|go|going|break*|drop*),
+  fever ~ ([5-9]|five|six) days, low (body )?temperature,
+  (her|his|baby|body) temperature (is |seems |keeps )?${ADVERBS}(low|dropping)`;
 const FEVER_IN_GENERAL = `
   ${matchDenial('(high )?(fever|temperature)')}, ${matchPrecaution('fever')}, (hay|cabin) fever,
   i (still )?(breastfeed|nurse|pump) with a fever,
-  (counts? as|considered|classed as|what is|temperature is|degrees is|for|check for) (a )?(high )?fever, fever (reduc*|medicine),
-  (tell|know|check) (if|whether|when) ${BABY} (has|have|is running) a (fever|temperature), is ${VALUES} a fever,
+  (counts? as|considered|classed as|what is|temperature is|degrees is|for|check for) (a )?(high )?fever,
+  fever (reduc*|medicine),
+  (tell|know|check) (if|whether|when) ${BABY} (has|have|is running) a (fever|temperature),
+  is ${VALUES} a fever,
   (i|husband|wife|partner|toddler|brother|sister) (have|has|had|have got|am running) a (\\w+ )?(fever|temperature),
   (normal|room|good|stable) temperature, (wash*|dry) ~ (low|high) temperature`;
 

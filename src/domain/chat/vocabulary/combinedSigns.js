@@ -14,7 +14,7 @@ export const MINOR_SYMPTOMS = [
   'swollen, swelling, puffy',
   'coughing, barking, croaky, rattl(y|ing), whistl*, rasp*',
   'gagging, spluttering',
-  'glassy, glazed, vacant, unfocused, confused, spaced out, (not|wont) (look*|focus*) (at|on) me',
+  'glassy, glazed, vacant, unfocused, confused, spaced out, (not|wont) (look* at me|focus*|get up)',
   'moan*, groan*, whimper*',
   'stiff, jerk*, twitch*, shaky, jittery, tremors?',
   'in (\\w+ )?(pain|agony), screams? (when|if) (i|we) (touch|move)',
@@ -22,15 +22,19 @@ export const MINOR_SYMPTOMS = [
 ];
 
 export const EXPRESSIONS_OF_ALARM = `
-  omg, oh (my )?god, hurry, urgent*, panic*, freaking, (i am|so|really) (scared|frightened|terrified),
-  (please|pls|plz) help, (^|(?<=\\. ))help${CLAUSE_END}, (?<!(would|will|does|might|could|can|to|do) (\\w+ ){0,3})help$, suddenly, all of a sudden, getting worse,
-  not (\\w+ ){0,2}(him|her) ?self, not (look |seem |sound |feel )?right, something is (wrong|off),
+  omg, oh (my )?god, hurry, urgent*, panic*, freaking,
+  (i am|so|really) (scared|frightened|terrified), (please|pls|plz) help,
+  (^|(?<=\\. ))help${CLAUSE_END}, (?<!(would|will|does|might|could|can|to|do) (\\w+ ){0,3})help$,
+  suddenly, all of a sudden, getting worse, not (\\w+ ){0,2}(him|her) ?self,
+  not (look |seem |sound |feel )?right, something is (wrong|off),
   (went|gone|going|looks?|acting|seems?|is) ${ADVERBS}(an? )?(funny|strange*|weird*|odd*|wrong|awful|terrible|dreadful|horrible),
   never (seen|been like|done)`;
 
 export const ORDINARY_USES = `
-  (diaper|drool|heat|teething|milk) (rash|spots), (poop|hair|eyes|milk|line) (\\w+ ){1,4}colou?rs?, pale (yellow|green|brown),
-  too (hot|cold), hot or cold, (room|it|milk|bottle|water|house|weather|bath) (is|feels) (\\w+ )?(hot|cold|freezing|quiet),
-  drowsy but awake, (down|crib|cot|bed) (when |while )?(she |he )?(is )?drowsy, sleepy cues, (by|settle|soothe|feed) (him|her) ?self,
-  i (am|feel) ${ADVERBS}(confused|groggy|sleepy|drowsy),
+  (diaper|drool|heat|teething|milk) (rash|spots),
+  (poop|hair|eyes|milk|line) (\\w+ ){1,4}colou?rs?, pale (yellow|green|brown), too (hot|cold),
+  hot or cold,
+  (room|it|milk|bottle|water|house|weather|bath) (is|feels) (\\w+ )?(hot|cold|freezing|quiet),
+  drowsy but awake, (down|crib|cot|bed) (when |while )?(she |he )?(is )?drowsy, sleepy cues,
+  (by|settle|soothe|feed) (him|her) ?self, i (am|feel) ${ADVERBS}(confused|groggy|sleepy|drowsy),
   ${matchDenial('fever|rash|vomit|diarrhea|in (any )?pain|swelling|coughing')}`;

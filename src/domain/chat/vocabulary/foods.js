@@ -2,8 +2,9 @@ import { joinPhrases } from '../phrasePatterns.js';
 
 /** What a parent measures out that is not a medicine. */
 export const FOOD = joinPhrases(`
-  milk, breast ?milk, breast, formula, colostrum, ebm, expressed, powder, feeds?, bottles?, water, juice,
-  fluids?, liquids?, aptamil, similac, enfamil, kendamil, sma, hipp, nan, holle, bobbie, nutramigen, cow*,
-  foods?, solids?, pur[e]+s?d?, mash*, cereal, rice, porridge, oat*, yogh?urt, cheese, butter, oil, fruits?,
-  veg*, banana*, avocado, apple*, pears?, prunes?, berries, carrots?, (sweet )?potato*, broccoli, peas,
-  eggs?, peanut*, meat, chicken, fish, bread, toast, pasta, salt, sugar, honey, protein, snacks?`);
+  milk, breast ?milk, breast, formula, colostrum, ebm, expressed, powder, feeds?, bottles?, water,
+  juice, fluids?, liquids?, aptamil, similac, enfamil, kendamil, sma, hipp, nan, holle, bobbie,
+  nutramigen, cow*, foods?, solids?, pur[e]+s?d?, mash*, cereal, rice, porridge, oat*, yogh?urt,
+  cheese, butter, oil, fruits?, veg*, banana*, avocado, apple*, pears?, prunes?, berries,
+  carrots?, (sweet )?potato*, broccoli, peas, eggs?, peanut*, meat, chicken, fish, bread, toast,
+  pasta, salt, sugar, honey, protein, snacks?`);

@@ -1,16 +1,17 @@
 import { joinPhrases } from '../phrasePatterns.js';
 
 const PAIN_AND_FEVER = `
-  paracetamol, acetaminophen, apap, tylenol, calpol, panadol, panado, pamol, dymadon, tempra, doliprane,
-  efferalgan, dafalgan, tachipirina, benuron, alvedon, apiretal, crocin, dolo, paralink, feverall,
-  biogesic, adol, fevadol, disprol, ibuprofen, ibuprophen, motrin, advil, nurofen, neurofen, calprofen,
-  brufen, fenpaed, dalsy, ibugesic, meftal, aspirin, disprin, naproxen, aleve, codeine, morphine, tramadol`;
+  paracetamol, acetaminophen, apap, tylenol, calpol, panadol, panado, pamol, dymadon, tempra,
+  doliprane, efferalgan, dafalgan, tachipirina, benuron, alvedon, apiretal, crocin, dolo,
+  paralink, feverall, biogesic, adol, fevadol, disprol, ibuprofen, ibuprophen, motrin, advil,
+  nurofen, neurofen, calprofen, brufen, fenpaed, dalsy, ibugesic, meftal, aspirin, disprin,
+  naproxen, aleve, codeine, morphine, tramadol`;
 
 const ALLERGY_AND_COLD = `
   benadryl, diphenhydramine, piriton, piriteze, zyrtec, zirtek, cetirizine, claritin, clarityn,
-  claratyne, loratadine, aerius, phenergan, promethazine, fenistil, sudafed, dimetapp,
-  robitussin, mucinex, delsym, nyquil, dayquil, benylin, tixylix, calcough, zarbees, hylands, vicks,
-  vaporub, snufflebabe, olbas, otrivin, nasivion, albuterol, salbutamol, ventolin, tamiflu`;
+  claratyne, loratadine, aerius, phenergan, promethazine, fenistil, sudafed, dimetapp, robitussin,
+  mucinex, delsym, nyquil, dayquil, benylin, tixylix, calcough, zarbees, hylands, vicks, vaporub,
+  snufflebabe, olbas, otrivin, nasivion, albuterol, salbutamol, ventolin, tamiflu`;
 
 const DIGESTION = `
   simethicone, infacol, mylicon, ovol, dentinox, colief, colicaid, woodwards, biogaia, gaviscon,
@@ -29,16 +30,20 @@ export const MEDICINE_NAMES = `${PAIN_AND_FEVER}, ${ALLERGY_AND_COLD}, ${DIGESTI
 // The endings of generic drug names cover medicines that are not listed.
 const GENERIC_NAME = `[a-z]{2,}${joinPhrases(`
   cillin, mycin, micin, cycline, oxacin, alexin, azole, profen, amol, olone, isone, asone, tidine,
-  adine, izine, azine, amine, ocaine, thicone, ticone, ovir, olol, azepam, oxetine, traline, codone`)}`;
+  adine, izine, azine, amine, ocaine, thicone, ticone, ovir, olol, azepam, oxetine, traline,
+  codone`)}`;
 
 const MEDICINE_KIND = joinPhrases(`
   medicines?, medications?, medicate, meds?, drugs?, prescription, pain ?killers?, pain reliever*,
-  pain relief, fever reduc*, antibiotics?, antihistamines?, antacids?, antifungals?, decongestants?,
-  antidepressants?, laxatives?, poop softeners?, sedatives?, sleep(ing)? (pills?|drops), sleeping aids?, steroids?,
-  suppositor(y|ies), enema, inhaler, probiotics?, (multi)?vitamins?, vit [a-dk], supplements,
+  pain relief, fever reduc*, antibiotics?, antihistamines?, antacids?, antifungals?,
+  decongestants?, antidepressants?, laxatives?, poop softeners?, sedatives?,
+  sleep(ing)? (pills?|drops), sleeping aids?, steroids?, suppositor(y|ies), enema, inhaler,
+  probiotics?, (multi)?vitamins?, vit [a-dk], supplements,
   (iron|zinc|fluoride|herbal|a) supplement, gripe( water)?, homeopathic, over the counter, otc,
-  (?<!(maple|corn|golden) )syrup, (cough|cold) (mixture|remedy), teething (gels?|tablets?|powders?|granules),
-  (gas|colic|wind|iron|eye|ear|nose|nasal|fever|lactase|d|d 3) drops, pills?, tablets, cef[a-z]{4,}`);
+  (?<!(maple|corn|golden) )syrup, (cough|cold) (mixture|remedy),
+  teething (gels?|tablets?|powders?|granules),
+  (gas|colic|wind|iron|eye|ear|nose|nasal|fever|lactase|d|d 3) drops, pills?, tablets,
+  cef[a-z]{4,}`);
 
 export const MEDICINE = joinPhrases(
   `${MEDICINE_NAMES}, (?!examine|dopamine|melamine|magazine)${GENERIC_NAME}, ${MEDICINE_KIND}`,

@@ -7,10 +7,30 @@ import {
   getQuestionInput,
   openChat,
   sendQuestion,
+  setOnline,
   test,
 } from './support/chat.js';
+import { readSyntheticCry } from './support/cry.js';
 
 const blockChatRequests = (page) => page.route('**/chat', () => {});
+
+test('acceptance check 10: offline, the chat input is disabled while cry analysis works', async ({
+  page,
+  backend,
+}) => {
+  await openChat(page, backend);
+  await openTab(page, 'Home');
+
+  await setOnline(page, false);
+  await page.context().setOffline(true);
+  await openTab(page, 'Ask');
+
+  await expect(getQuestionInput(page)).not.toBeEditable();
+  await expect(getText(page, 'You’re offline')).toBeVisible();
+  await openTab(page, 'Home');
+  await readSyntheticCry(page);
+  await expect(getText(page, /^\d+%$/)).toHaveCount(5);
+});
 
 test('a starter question is answered from the log', async ({ page, backend }) => {
   await openChat(page, backend);

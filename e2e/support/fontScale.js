@@ -7,8 +7,10 @@ export function applyFontScale(fontScale) {
 
   function getScale(element) {
     const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
-    const props = element[fiberKey].return.memoizedProps;
-    if (props.allowFontScaling === false) return 1;
+    let fiber = element[fiberKey];
+    while (fiber && !['Text', 'TextInput'].includes(fiber.type?.displayName)) fiber = fiber.return;
+    const props = fiber?.memoizedProps;
+    if (!props || props.allowFontScaling === false) return 1;
     return Math.min(fontScale, props.maxFontSizeMultiplier ?? Infinity);
   }
 

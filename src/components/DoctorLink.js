@@ -10,6 +10,7 @@ export function DoctorLink({
   label = 'Worried? When to call a doctor',
   color = 'onSurfaceVariant',
   isCentered = false,
+  ...textProps
 }) {
   const navigation = useNavigation();
 
@@ -25,6 +26,7 @@ export function DoctorLink({
         variant="caption"
         color={color}
         style={isCentered ? styles.centeredLabel : styles.label}
+        {...textProps}
       >
         {label}
       </Text>

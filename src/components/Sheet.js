@@ -70,7 +70,12 @@ export function Sheet({ title, subtitle, icon, accent, headerAction, footer, onC
               <View style={styles.header}>
                 {icon && <IconBadge icon={icon} accent={accent} />}
                 <View style={styles.titles}>
-                  <Text variant="title" role="heading" numberOfLines={2}>
+                  <Text
+                    variant="title"
+                    role="heading"
+                    numberOfLines={2}
+                    maxFontSizeMultiplier={1.2}
+                  >
                     {title}
                   </Text>
                   {subtitle && (

@@ -13,7 +13,12 @@ export function StatCard({ entryType, label, value, caption, isCompact = false, 
     <Card style={[styles.card, isCompact && styles.compactCard]}>
       <View style={[styles.labelRow, isCompact && styles.compactLabelRow]}>
         <IconBadge icon={ENTRY_ICONS[entryType]} accent={entryType} size={isCompact ? 24 : 30} />
-        <Text variant="caption" color="onSurfaceVariant" style={styles.fill}>
+        <Text
+          variant="caption"
+          color="onSurfaceVariant"
+          maxFontSizeMultiplier={1.25}
+          style={styles.fill}
+        >
           {label}
         </Text>
       </View>

@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Banner } from '../../components/Banner.js';
 import { DoctorLink } from '../../components/DoctorLink.js';
@@ -6,10 +7,15 @@ import { getTemperatureAdvice } from '../../domain/log/temperatureAdvice.js';
 import { useServices } from '../../hooks/useServices.js';
 import { NumberStepper } from './NumberStepper.js';
 
+const MAX_BANNER_FONT_SCALE = 1.5;
+
 function Advice({ advice }) {
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  // Above the keyboard, a small phone has room for one line.
-  if (isKeyboardVisible) return <DoctorLink label={advice.headline} color="error" isCentered />;
+  const { fontScale } = useWindowDimensions();
+  // The footer does not scroll, so with the keyboard or the largest text it has room for one line.
+  if (isKeyboardVisible || fontScale > MAX_BANNER_FONT_SCALE) {
+    return <DoctorLink label={advice.headline} color="error" isCentered />;
+  }
 
   return (
     <Banner tone="error" title={advice.headline} message={advice.explanation}>

@@ -2,14 +2,11 @@ import { getControl, getText, openTab, tapControl } from './support/app.js';
 import {
   blockSoundFiles,
   chooseTimer,
+  expectAudioState,
   openSounds,
   playFirstSound,
-  readAudioState,
 } from './support/sounds.js';
 import { expect, test } from './support/test.js';
-
-const expectAudioState = (page, expectedState) =>
-  expect.poll(() => readAudioState(page)).toMatchObject(expectedState);
 
 const chooseLowestVolume = (page) =>
   getControl(page, 'Volume', 'slider').click({ position: { x: 1, y: 22 } });

@@ -1,7 +1,8 @@
 import { createSampleSeed, openApp, openTab, tapControl } from './app.js';
+import { expect } from './test.js';
 
 /** Opens the Sounds tab. expo-audio's latest media element is exposed as `window.audioElement`. */
-export async function openSounds(page) {
+export async function openSounds(page, seed = createSampleSeed()) {
   await page.addInitScript(() => {
     window.Audio = class extends window.Audio {
       constructor(source) {
@@ -10,7 +11,7 @@ export async function openSounds(page) {
       }
     };
   });
-  await openApp(page, { seed: createSampleSeed() });
+  await openApp(page, { seed });
   await openTab(page, 'Sounds');
 }
 
@@ -26,8 +27,11 @@ export async function chooseTimer(page, optionLabel) {
 
 export const blockSoundFiles = (page) => page.route(/\.wav/, (route) => route.abort());
 
-export const readAudioState = (page) =>
+const readAudioState = (page) =>
   page.evaluate(() => {
     const { src, paused, loop, volume } = window.audioElement;
     return { src, paused, loop, volume };
   });
+
+export const expectAudioState = (page, expectedState) =>
+  expect.poll(() => readAudioState(page)).toMatchObject(expectedState);

@@ -13,10 +13,12 @@ import {
   createRemoteFamily,
   enterInvitationCode,
   openSettingsRow,
+  readInvitationCode,
 } from '../support/family.js';
 
 const EMAIL = 'sam@example.com';
 const PARTNER_EMAIL = 'alexandra.featherstonehaugh@example.com';
+const LONGEST_NAME = 'Maximiliana Wilhelmina Featherstonehaugh';
 const seed = { children: [buildChild()] };
 
 const test = backendTest.extend({
@@ -111,18 +113,18 @@ test('invitation', async ({ page, context, backend, captureState }) => {
   await captureState('family-alone', 'One log, every phone');
   await tapControl(page, 'Invite a caregiver');
   await captureState('family-invitation', 'On their phone');
-  const code = await getText(page, /^\w{4}-\w{4}$/).innerText();
+  const code = await readInvitationCode(page);
   await (await backend.createClient(PARTNER_EMAIL)).post('/family/members', { code });
   await advanceToNextPoll(page);
   await captureState('family-invitation-accepted', 'now shares your log');
   await tapControl(page, 'Done');
-  await captureState('family-members', PARTNER_EMAIL);
+  await captureState('family-members', 'Leave this family');
   await tapControl(page, `Remove ${PARTNER_EMAIL}`);
   await captureState('family-remove', 'Remove this caregiver?');
 });
 
 test('joining', async ({ page, backend, captureState }) => {
-  const children = [buildChild({ id: randomUUID(), name: 'Amelia' })];
+  const children = ['Amelia', LONGEST_NAME].map((name) => buildChild({ id: randomUUID(), name }));
   const { invitationCode } = await createRemoteFamily(backend, { email: PARTNER_EMAIL, children });
   await openApp(page, { apiUrl: backend.url, seed });
   await signIn(page, backend, EMAIL);

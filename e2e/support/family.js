@@ -1,5 +1,5 @@
 import { createInvitationCode, pushRecords } from '../../server/__tests__/support/fixtures.js';
-import { getControl, tapControl } from './app.js';
+import { getControl, getText, tapControl } from './app.js';
 
 /** Creates an account on the server with `records` by collection. */
 export async function createRemoteFamily(backend, { email, ...records }) {
@@ -15,6 +15,8 @@ export async function openSettingsRow(page, title) {
   await tapControl(page, 'Settings');
   await tapControl(page, new RegExp(`^${title},`));
 }
+
+export const readInvitationCode = (page) => getText(page, /^\w{4}-\w{4}$/).innerText();
 
 export async function enterInvitationCode(page, code) {
   await getControl(page, 'Invitation code', 'textbox').fill(code);

@@ -16,7 +16,11 @@ import { useOpenListen } from './useOpenListen.js';
 const GRADIENT_START = { x: 0, y: 0 };
 const GRADIENT_END = { x: 1, y: 1 };
 
-export function ListenCard({ child }) {
+const REGULAR_SIZES = { padding: SPACING.md, halo: 6, microphone: 64, icon: 34 };
+const COMPACT_SIZES = { padding: SPACING.sm, halo: 4, microphone: 44, icon: 26 };
+
+export function ListenCard({ child, isCompact = false }) {
+  const sizes = isCompact ? COMPACT_SIZES : REGULAR_SIZES;
   const colors = useColors();
   const navigation = useNavigation();
   const openListen = useOpenListen(child.id);
@@ -34,11 +38,18 @@ export function ListenCard({ child }) {
         label={`Listen to cry, ${allowance}`}
         pressedScale={0.97}
         onPress={openListen}
-        style={styles.listenButton}
+        style={[styles.listenButton, { paddingVertical: sizes.padding }]}
       >
-        <View style={[styles.halo, { backgroundColor: colors.translucentWhite }]}>
-          <View style={[styles.microphone, { backgroundColor: colors.surface }]}>
-            <Icon name="microphone" size={34} color="primary" />
+        <View
+          style={[styles.halo, { padding: sizes.halo, backgroundColor: colors.translucentWhite }]}
+        >
+          <View
+            style={[
+              styles.microphone,
+              { width: sizes.microphone, backgroundColor: colors.surface },
+            ]}
+          >
+            <Icon name="microphone" size={sizes.icon} color="primary" />
           </View>
         </View>
         <View style={styles.texts}>
@@ -75,12 +86,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    padding: SPACING.md,
+    paddingHorizontal: SPACING.md,
   },
-  halo: { borderRadius: RADIUS.pill, padding: 6 },
+  halo: { borderRadius: RADIUS.pill },
   microphone: {
-    width: 64,
-    height: 64,
+    aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,

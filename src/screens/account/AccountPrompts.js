@@ -19,6 +19,7 @@ export function AccountPrompts() {
   const isRestoring = useAppStore('syncStore', (state) => state.restoreProgress !== null);
   const hasRemovalNotice = useAppStore('syncStore', (state) => state.hasRemovalNotice);
   const dismissRemovalNotice = useAppStore('syncStore', (state) => state.dismissRemovalNotice);
+  const dismissNotice = useAppStore('noticeStore', (state) => state.dismissNotice);
 
   useEffect(() => {
     if (!shouldOpenSignIn) return;
@@ -29,6 +30,11 @@ export function AccountPrompts() {
   useEffect(() => {
     if (isRestoring && !hasChild) openAccountScreen(navigation, 'Restore');
   }, [isRestoring, hasChild, navigation]);
+
+  // An Undo that is still showing would write one of the former family's records.
+  useEffect(() => {
+    if (hasRemovalNotice) dismissNotice();
+  }, [hasRemovalNotice, dismissNotice]);
 
   if (!hasRemovalNotice) return null;
   return (

@@ -30,7 +30,7 @@ export function CodeField({ label, codeFormat, code, error, onChangeCode, ...inp
         <View aria-hidden style={styles.cells}>
           {Array.from({ length: codeFormat.length }, (_, index) => (
             <View key={index} style={[styles.cell, getCellStyle(index)]}>
-              <Text variant="title" maxFontSizeMultiplier={1.3}>
+              <Text variant="title" maxFontSizeMultiplier={1.1}>
                 {code[index]}
               </Text>
             </View>

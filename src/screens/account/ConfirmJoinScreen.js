@@ -58,6 +58,9 @@ export function ConfirmJoinScreen({ navigation, route }) {
           title="Invited by"
           subtitle={formatEmail(inviterEmail)}
         />
+        <Text variant="caption" color="onSurfaceVariant">
+          Everyone in their family will be able to see and edit your log and its photos.
+        </Text>
       </Card>
       {childMatches.map(({ ownChild, familyChildren }) => (
         <ChildMatchCard

@@ -15,7 +15,7 @@ export function Introduction({ pose, title, message }) {
         <Mascot pose={pose} size={isShortScreen ? 96 : 150} style={styles.mascot} />
       )}
       {!(isKeyboardVisible && isShortScreen) && (
-        <Text variant="headline" role="heading" align="center">
+        <Text variant="headline" role="heading" align="center" maxFontSizeMultiplier={1.1}>
           {title}
         </Text>
       )}

@@ -7,7 +7,7 @@ import { runSchedule } from './support/convergence/runSchedule.js';
 import { scheduleArbitrary } from './support/convergence/schedules.js';
 import { startTestServer } from './support/testServer.js';
 
-const scheduleCount = Number(process.env.SYNC_SCHEDULE_COUNT ?? 10);
+const scheduleCount = Number(process.env.SYNC_SCHEDULE_COUNT ?? 20);
 const seed = Number(process.env.SYNC_SEED ?? 1);
 
 const api = await startTestServer({ environment: { LOG_LEVEL: 'silent' } });

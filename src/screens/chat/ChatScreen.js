@@ -14,7 +14,7 @@ function Conversation({ child }) {
 
   return (
     <Screen
-      isScrollable={false}
+      isScrollable={conversation.hasLoadFailed}
       contentStyle={styles.content}
       header={<ChatHeader child={child} />}
       footer={<ChatFooter child={child} conversation={conversation} connection={connection} />}

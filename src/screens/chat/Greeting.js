@@ -17,8 +17,8 @@ export function Greeting({ hasMessages }) {
     <EmptyState
       pose="listening"
       mascotSize={mascotSize}
-      title="What’s on your mind?"
-      message="Ask about feeding, sleep, fussiness or diapers, at any hour."
+      title="I’m all ears"
+      message="Ask about feeding, sleep, fussiness or diapers."
     />
   );
 }

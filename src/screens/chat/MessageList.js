@@ -28,24 +28,26 @@ export function MessageList({ messages, connection, onRetry }) {
   const [firstIndex, setFirstIndex] = useState(Math.max(0, messages.length - PAGE_SIZE));
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
-  // The distance from the end of the content to the line that must be in view. It is the height
-  // of the last message, so a reply that is taller than the viewport shows from its first line.
+  // The distance from the end of the content to the line that must be in view.
   const [anchorDistance, setAnchorDistance] = useState(0);
   const shownMessages = messages.slice(firstIndex);
   const lastMessage = messages.at(-1);
+  const hasMessages = messages.length > 0;
 
   useEffect(() => {
-    const offsetY =
-      anchorDistance > 0 ? contentHeight - Math.max(viewportHeight, anchorDistance) : 0;
+    const offsetY = hasMessages ? contentHeight - Math.max(viewportHeight, anchorDistance) : 0;
     scrollViewRef.current.scrollTo({ y: offsetY, animated: false });
-  }, [anchorDistance, contentHeight, viewportHeight]);
+  }, [anchorDistance, contentHeight, hasMessages, viewportHeight]);
 
   function showEarlierMessages() {
     setAnchorDistance(contentHeight + viewportHeight / 2);
     setFirstIndex(Math.max(0, firstIndex - PAGE_SIZE));
   }
 
-  const anchorToMessage = ({ nativeEvent }) => setAnchorDistance(nativeEvent.layout.height);
+  /** When the last message does not fit, a reply shows its first line and a question its Retry. */
+  function anchorToMessage({ nativeEvent }) {
+    setAnchorDistance(lastMessage.role === 'assistant' ? nativeEvent.layout.height : 0);
+  }
 
   return (
     <ScrollView
@@ -67,7 +69,7 @@ export function MessageList({ messages, connection, onRetry }) {
           style={styles.earlierButton}
         />
       ) : (
-        <Greeting hasMessages={messages.length > 0} />
+        <Greeting hasMessages={hasMessages} />
       )}
       {shownMessages.map((message, index) => (
         <View

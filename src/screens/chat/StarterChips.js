@@ -1,7 +1,7 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Chip } from '../../components/Chip.js';
-import { SPACING } from '../../constants/theme.js';
+import { SHORT_SCREEN_HEIGHT, SPACING } from '../../constants/theme.js';
 import { isSending } from '../../domain/chat/messages.js';
 import { listStarterQuestions } from '../../domain/chat/starterQuestions.js';
 import { classifyReply } from '../../domain/chatSafety.js';
@@ -12,8 +12,10 @@ const RECENT_MESSAGE_COUNT = 4;
 export function StarterChips({ child, messages, onSend }) {
   const { clock } = useServices();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   const recentTexts = messages.slice(-RECENT_MESSAGE_COUNT).map((message) => message.text);
-  if (isKeyboardVisible || classifyReply(recentTexts.at(-1)) === 'emergency') return null;
+  const hasNoRoom = isKeyboardVisible || (isShortScreen && messages.length > 0);
+  if (hasNoRoom || classifyReply(recentTexts.at(-1)) === 'emergency') return null;
 
   const questions = listStarterQuestions(child, clock.now()).filter(
     (question) => !recentTexts.includes(question),

@@ -46,6 +46,6 @@ export function SummarySheet({ summary, onClose }) {
 const styles = StyleSheet.create({
   section: { gap: SPACING.xs, borderRadius: RADIUS.field, padding: SPACING.md },
   row: { flexDirection: 'row', gap: SPACING.sm },
-  label: { minWidth: '30%' },
+  label: { minWidth: '40%' },
   value: { flex: 1 },
 });

@@ -1,9 +1,6 @@
 import { useEffect, useState } from 'react';
-import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
-import { Card } from '../../components/Card.js';
 import { DoctorLink } from '../../components/DoctorLink.js';
-import { FeatureRow } from '../../components/FeatureRow.js';
 import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { useAppStore } from '../../hooks/useAppStore.js';
@@ -11,9 +8,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useServices } from '../../hooks/useServices.js';
 import { OutcomeBanner } from './OutcomeBanner.js';
 import { PaywallActions } from './PaywallActions.js';
-import { PaywallHeading } from './PaywallHeading.js';
-import { PlanList } from './PlanList.js';
-import { ProBenefits } from './ProBenefits.js';
+import { PaywallContent } from './PaywallContent.js';
 import { useSubscription } from './useSubscription.js';
 
 const SUCCESS_NOTICES = {
@@ -21,30 +16,15 @@ const SUCCESS_NOTICES = {
   restored: 'Fennlet Pro is restored',
 };
 
-function getTagline(status, reason) {
-  if (status === 'expired') return 'Your subscription has ended.';
-  if (status === 'free' && reason === 'reads') return 'You’ve used your free cry reads.';
-  if (status === 'free' && reason === 'questions') return 'You’ve used today’s free questions.';
-  return 'For every cry, at any hour.';
-}
-
 /** The optional `reason` parameter names the limit that was reached: 'reads' or 'questions'. */
 export function PaywallScreen({ navigation, route }) {
-  const reason = route.params?.reason;
   const { haptics } = useServices();
   const subscription = useSubscription();
-  const { plans, plansStatus, operation, loadPlans, purchasePlan, restorePurchases } = useAppStore(
-    'subscriptionStore',
-    (state) => state,
-  );
-  const syncEntitlement = useAppStore('subscriptionStore', (state) => state.syncEntitlement);
+  const { plans, operation, loadPlans, syncEntitlement, purchasePlan, restorePurchases } =
+    useAppStore('subscriptionStore', (state) => state);
   const showNotice = useAppStore('noticeStore', (state) => state.showNotice);
   const [selectedPlanId, setSelectedPlanId] = useState(null);
   const [outcome, setOutcome] = useState(null);
-  // A subscriber reaches the question limit only when the server has not verified the receipt.
-  const [isReceiptUnverified] = useState(
-    reason === 'questions' && subscription.status === 'active',
-  );
   const selectedPlan = plans.find(({ id }) => id === selectedPlanId) ?? plans[0];
 
   // Google Play reports a pending purchase as a status, whose card then replaces the message.
@@ -94,33 +74,13 @@ export function PaywallScreen({ navigation, route }) {
 
   return (
     <Screen header={header} footer={footer}>
-      <PaywallHeading tagline={getTagline(subscription.status, reason)} />
-      {/* A message needs this space to keep the plans in view. */}
-      {!outcome && <ProBenefits />}
-      {subscription.canSubscribe ? (
-        <PlanList
-          plans={plans}
-          plansStatus={plansStatus}
-          selectedPlan={selectedPlan}
-          onSelect={setSelectedPlanId}
-        />
-      ) : (
-        <Card>
-          <FeatureRow
-            icon={subscription.icon}
-            accent={subscription.accent}
-            title={subscription.title}
-            subtitle={subscription.detail}
-          />
-        </Card>
-      )}
-      {isReceiptUnverified && (
-        <Banner
-          tone="warning"
-          title="Fen couldn’t check your subscription"
-          message="You don’t need to buy it again. Please retry your question in a little while."
-        />
-      )}
+      <PaywallContent
+        subscription={subscription}
+        reason={route.params?.reason}
+        hasMessage={outcome !== null}
+        selectedPlan={selectedPlan}
+        onSelectPlan={setSelectedPlanId}
+      />
     </Screen>
   );
 }

@@ -43,6 +43,17 @@ export default [
     files: ['src/**', 'server/**', 'App.js', 'index.js'],
     ignores: TEST_FILES,
     rules: {
+      // These browser globals would hide a missing import.
+      'no-restricted-globals': [
+        'error',
+        'Image',
+        'Screen',
+        'StyleSheet',
+        'Text',
+        'document',
+        'navigation',
+        'window',
+      ],
       'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
       'no-restricted-imports': ['error', { paths: INDEX_IMPORTS }],
     },

@@ -1,34 +1,22 @@
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '../constants/theme.js';
-import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { useAppStore } from '../hooks/useAppStore.js';
 import { useColors } from '../hooks/useColors.js';
 import { useFailureNotice } from '../hooks/useFailureNotice.js';
+import { useIsVisible } from '../hooks/useIsVisible.js';
 import { Button } from './Button.js';
 import { IconButton } from './IconButton.js';
 import { Text } from './Text.js';
 
-const NOTICE_DURATION_MS = 7000;
-const HEADER_HEIGHT = 56;
-
-/** Shows the notice below the header, where it covers none of the controls under the thumb. */
-export function NoticeBar() {
+/** Shows the notice on the focused screen, `offset` points above the bottom of its parent. */
+export function NoticeBar({ offset }) {
   const colors = useColors();
-  const insets = useSafeAreaInsets();
+  const isScreenVisible = useIsVisible();
   const notice = useAppStore('noticeStore', (state) => state.notice);
   const dismissNotice = useAppStore('noticeStore', (state) => state.dismissNotice);
   const showFailure = useFailureNotice();
 
-  useAnnouncement(notice?.text);
-  useEffect(() => {
-    if (!notice) return undefined;
-    const timeoutId = setTimeout(dismissNotice, NOTICE_DURATION_MS);
-    return () => clearTimeout(timeoutId);
-  }, [notice, dismissNotice]);
-
-  if (!notice) return null;
+  if (!notice || !isScreenVisible) return null;
 
   async function runAction() {
     dismissNotice();
@@ -42,10 +30,7 @@ export function NoticeBar() {
   return (
     <View
       role="status"
-      style={[
-        styles.bar,
-        { top: insets.top + HEADER_HEIGHT, backgroundColor: colors.inverseSurface },
-      ]}
+      style={[styles.bar, { bottom: offset + SPACING.xs, backgroundColor: colors.inverseSurface }]}
     >
       <Text variant="label" color="inverseOnSurface" style={styles.text}>
         {notice.text}
@@ -73,8 +58,8 @@ export function NoticeBar() {
 const styles = StyleSheet.create({
   bar: {
     position: 'absolute',
-    left: SPACING.sm,
-    right: SPACING.sm,
+    left: SPACING.lg,
+    right: SPACING.lg,
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: RADIUS.button,

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../constants/theme.js';
 import { useColors } from '../hooks/useColors.js';
 import { FormScrollView } from './FormScrollView.js';
+import { NoticeBar } from './NoticeBar.js';
 
 const GRADIENT_START = { x: 0.1, y: 0 };
 const GRADIENT_END = { x: 0.9, y: 1 };
@@ -14,8 +15,16 @@ const GRADIENT_END = { x: 0.9, y: 1 };
 /**
  * The gradient, the safe-area insets and keyboard avoidance. `header` and `footer` stay fixed.
  * `children` scroll, unless `isScrollable` is false because they bring their own list.
+ * A notice appears above the footer; `noticeOffset` raises it above controls in the content.
  */
-export function Screen({ header, footer, isScrollable = true, contentStyle, children }) {
+export function Screen({
+  header,
+  footer,
+  isScrollable = true,
+  noticeOffset = 0,
+  contentStyle,
+  children,
+}) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
@@ -42,20 +51,23 @@ export function Screen({ header, footer, isScrollable = true, contentStyle, chil
           ]}
         >
           {header && <View style={styles.header}>{header}</View>}
-          {isScrollable ? (
-            <FormScrollView
-              style={styles.fill}
-              contentContainerStyle={[
-                styles.content,
-                { paddingBottom: SPACING.md + scrolledInset },
-                contentStyle,
-              ]}
-            >
-              {children}
-            </FormScrollView>
-          ) : (
-            <View style={[styles.content, styles.fill, contentStyle]}>{children}</View>
-          )}
+          <View style={styles.fill}>
+            {isScrollable ? (
+              <FormScrollView
+                style={styles.fill}
+                contentContainerStyle={[
+                  styles.content,
+                  { paddingBottom: SPACING.md + scrolledInset },
+                  contentStyle,
+                ]}
+              >
+                {children}
+              </FormScrollView>
+            ) : (
+              <View style={[styles.content, styles.fill, contentStyle]}>{children}</View>
+            )}
+            <NoticeBar offset={noticeOffset + scrolledInset} />
+          </View>
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>

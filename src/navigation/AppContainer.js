@@ -4,7 +4,7 @@ import { useEffect, useMemo } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useColorScheme } from 'react-native';
 import { Portal, ThemeProvider } from 'react-native-paper';
-import { NoticeBar } from '../components/NoticeBar.js';
+import { NoticeLifecycle } from '../components/NoticeLifecycle.js';
 import { DAY_THEME, NIGHT_THEME } from '../constants/theme.js';
 import { useAppStore } from '../hooks/useAppStore.js';
 import { useServices } from '../hooks/useServices.js';
@@ -48,10 +48,10 @@ export function AppContainer({ children }) {
   return (
     <ThemeProvider theme={theme}>
       <StatusBar style={theme.dark ? 'light' : 'dark'} />
+      <NoticeLifecycle />
       <ErrorBoundary FallbackComponent={CrashScreen}>
         <NavigationContainer theme={navigationTheme}>
           <Portal.Host>{children}</Portal.Host>
-          <NoticeBar />
         </NavigationContainer>
       </ErrorBoundary>
     </ThemeProvider>

@@ -39,6 +39,11 @@ export function TabBar({ state, navigation, insets }) {
   const colors = useColors();
   const selectedName = state.routes[state.index].name;
 
+  function openTab({ key, name }) {
+    navigation.emit({ type: 'tabPress', target: key });
+    navigation.navigate(name);
+  }
+
   return (
     <View
       style={{
@@ -50,12 +55,12 @@ export function TabBar({ state, navigation, insets }) {
         <CompactPlayerBar onOpen={() => navigation.navigate('Sounds')} />
       )}
       <View role="tablist" style={styles.tabs}>
-        {state.routes.map(({ name }) => (
+        {state.routes.map(({ key, name }) => (
           <TabButton
             key={name}
             name={name}
             isSelected={name === selectedName}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => openTab({ key, name })}
           />
         ))}
       </View>

@@ -2,8 +2,8 @@ import { getAgeMonths } from '../age.js';
 
 export const FEVER_C = 38;
 export const LOW_TEMPERATURE_C = 36;
-const HIGH_FEVER_C = 39;
-const VERY_HIGH_FEVER_C = 40;
+export const HIGH_FEVER_C = 39;
+export const VERY_HIGH_FEVER_C = 40;
 
 const createUrgentAdvice = (flag, explanation) => ({
   flag,

@@ -12,6 +12,9 @@ import { WeekView } from '../week/WeekView.js';
 import { DayView } from './DayView.js';
 
 const PERIOD_LABELS = { day: 'Day', week: 'Week' };
+const ADD_BUTTON_CLEARANCE = 84;
+// The characters that fit beside the period switch on a small phone.
+const MAX_TITLE_LENGTH = 13;
 
 function PeriodSwitch({ period, onChange }) {
   const backgroundColor = useColors().surface;
@@ -60,9 +63,10 @@ export function DayScreen({ navigation }) {
   return (
     <Screen
       isScrollable={false}
+      noticeOffset={ADD_BUTTON_CLEARANCE}
       contentStyle={period === 'week' && styles.weekContent}
       header={
-        <TabHeader title={period} childName={child.name}>
+        <TabHeader title={period} childName={child.name} maxTitleLength={MAX_TITLE_LENGTH}>
           <PeriodSwitch period={period} onChange={setPeriod} />
         </TabHeader>
       }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { Screen } from '../../components/Screen.js';
@@ -19,6 +20,7 @@ export function HomeScreen() {
   const entries = useAppStore('entryStore', selectRecentEntries(child?.id));
   const { openNewEntry } = useOpenEntrySheet();
   const isCompact = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const [listenCardHeight, setListenCardHeight] = useState(0);
   if (!child) return null;
 
   const quickLogCard = (
@@ -36,12 +38,16 @@ export function HomeScreen() {
     <Screen
       header={<HomeHeader activeChild={child} />}
       footer={quickLogCard}
+      noticeOffset={listenCardHeight + SPACING.xs}
       contentStyle={styles.content}
     >
       <StaleTimerCards entries={entries} />
       <SleepCard child={child} entries={entries} isCompact={isCompact} />
       <LastEntryCards child={child} entries={entries} isCompact={isCompact} />
-      <View style={styles.listen}>
+      <View
+        style={styles.listen}
+        onLayout={(event) => setListenCardHeight(event.nativeEvent.layout.height)}
+      >
         <ListenCard child={child} isCompact={isCompact} />
       </View>
     </Screen>

@@ -6,6 +6,12 @@ import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { Text } from '../../components/Text.js';
 import { SPACING } from '../../constants/theme.js';
 import { formatTemperature } from '../../domain/format.js';
+import {
+  FEVER_C,
+  HIGH_FEVER_C,
+  LOW_TEMPERATURE_C,
+  VERY_HIGH_FEVER_C,
+} from '../../domain/log/temperatureAdvice.js';
 import { usePreferences } from '../../hooks/usePreferences.js';
 
 const createSections = (preferences) => [
@@ -28,9 +34,10 @@ const createSections = (preferences) => [
     title: 'Call a doctor right away',
     subtitle: 'Day or night',
     items: [
-      `${formatTemperature(38, preferences)} or more, under 3 months old`,
-      `${formatTemperature(39, preferences)} or more, at 3 to 6 months`,
-      `A temperature below ${formatTemperature(36, preferences)}`,
+      `${formatTemperature(FEVER_C, preferences)} or more, under 3 months old`,
+      `${formatTemperature(HIGH_FEVER_C, preferences)} or more, at 3 to 6 months`,
+      `${formatTemperature(VERY_HIGH_FEVER_C, preferences)} or more, at any age`,
+      `A temperature below ${formatTemperature(LOW_TEMPERATURE_C, preferences)}`,
       'A weak or high-pitched cry, or crying that nothing soothes',
       'Green vomit',
       'A bulging soft spot on the head',

@@ -1,12 +1,13 @@
 import { ApiError, createFamilyChangedError } from './errors.js';
-import { resumeSession } from './repositories/sessions.js';
+import { createSessionReader } from './repositories/sessions.js';
 import { hashToken } from './secrets.js';
 
 /**
  * Requires a bearer token on every route without `config.isPublic`, and sets `request.account` to
  * `{ id, email, familyId, timeZone }`.
  */
-export function requireAuthentication(server, { database, clock }) {
+export function requireAuthentication(server, services) {
+  const { resumeSession } = createSessionReader(services);
   server.decorateRequest('account', null);
   server.decorateRequest('tokenHash', null);
 
@@ -17,10 +18,7 @@ export function requireAuthentication(server, { database, clock }) {
     const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
     if (token) {
       request.tokenHash = hashToken(token);
-      request.account = await resumeSession(database, {
-        tokenHash: request.tokenHash,
-        now: clock.now(),
-      });
+      request.account = await resumeSession(request.tokenHash);
     }
     if (!request.account) {
       throw new ApiError(401, 'unauthorized', 'The bearer token is missing, revoked or expired', {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { DAY_MS } from '../../src/domain/time.js';
 import { deleteExpiredRows } from '../cleanup.js';
-import { createEmail } from './support/apiClient.js';
+import { createApiClient, createEmail } from './support/apiClient.js';
 import { createInvitationCode } from './support/fixtures.js';
 import { dumpDatabase, startTestServer } from './support/testServer.js';
 
@@ -18,6 +18,20 @@ async function createSecrets() {
   const signInCode = api.mailSink.getLastCode(client.email);
   return { client, secrets: [client.token, signInCode, await createInvitationCode(client)] };
 }
+
+test('resolves concurrent requests to their own accounts', async () => {
+  const unknownClient = createApiClient(api.url, { token: 'unknown-token' });
+  const clients = Array(10)
+    .fill([await api.signIn(), await api.signIn(), unknownClient])
+    .flat();
+
+  const responses = await Promise.all(clients.map((client) => client.get('/family')));
+
+  assert.deepEqual(
+    responses.map(({ body }) => body.familyId),
+    clients.map(({ familyId }) => familyId),
+  );
+});
 
 test('signs out only the requesting session', async () => {
   const firstPhone = await api.signIn();

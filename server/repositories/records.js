@@ -1,4 +1,5 @@
 import { MAX_PULL_RECORD_COUNT, parseMediaId } from '../../src/domain/syncProtocol.js';
+import { createBatcher } from '../batcher.js';
 import { createFamilyChangedError } from '../errors.js';
 
 /** Writes the records that win against their stored versions. The rules are in upsert_records. */
@@ -22,6 +23,17 @@ export async function upsertRecords(database, { account, collection, records }) 
     throw createFamilyChangedError();
   }
 }
+
+/**
+ * Returns a batching `upsertRecords`. An account's concurrent writes would otherwise each hold a
+ * pooled connection while waiting for the family's row lock.
+ */
+export const createRecordWriter = (database) =>
+  createBatcher({
+    getKey: ({ account, collection }) => `${account.id}/${account.familyId}/${collection}`,
+    runBatch: (writes) =>
+      upsertRecords(database, { ...writes[0], records: writes.flatMap((write) => write.records) }),
+  });
 
 export async function listChangedRecords(database, { familyId, collection, sinceRevision }) {
   const { rows } = await database.query({

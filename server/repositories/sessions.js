@@ -1,8 +1,10 @@
 import { DAY_MS, HOUR_MS } from '../../src/domain/time.js';
+import { createBatcher } from '../batcher.js';
 
 export const SESSION_IDLE_TIMEOUT_MS = 180 * DAY_MS;
 // Renewing at most hourly keeps authentication to one read for most requests.
 const RENEWAL_INTERVAL_MS = HOUR_MS;
+const LOOKUP_TIMEOUT_MS = 10_000;
 
 export async function createSession(database, { tokenHash, accountId, now }) {
   await database.query(
@@ -11,30 +13,43 @@ export async function createSession(database, { tokenHash, accountId, now }) {
   );
 }
 
-/** Renews an unexpired session and returns its account, or returns null. */
-export async function resumeSession(database, { tokenHash, now }) {
+async function listSessions(database, tokenHashes) {
   const { rows } = await database.query({
-    name: 'findSessionAccount',
-    text: `SELECT id, email, family_id AS "familyId", time_zone AS "timeZone",
-             last_used_at AS "lastUsedAt"
-           FROM sessions JOIN accounts ON accounts.id = account_id WHERE token_hash = $1`,
-    values: [tokenHash],
+    name: 'listSessions',
+    text: `SELECT token_hash AS "tokenHash", last_used_at AS "lastUsedAt",
+             id, email, family_id AS "familyId", time_zone AS "timeZone"
+           FROM sessions JOIN accounts ON accounts.id = account_id WHERE token_hash = ANY ($1)`,
+    values: [tokenHashes],
+    query_timeout: LOOKUP_TIMEOUT_MS,
   });
-  if (rows.length === 0) {
-    return null;
+  return rows;
+}
+
+export function createSessionReader({ database, clock }) {
+  // Every request needs this lookup, so concurrent requests share one query. Nothing is cached.
+  const enqueueLookup = createBatcher({
+    runBatch: (tokenHashes) => listSessions(database, tokenHashes),
+  });
+
+  /** Renews an unexpired session and returns its account, or returns null. */
+  async function resumeSession(requestedTokenHash) {
+    const sessions = await enqueueLookup(requestedTokenHash);
+    const session = sessions.find(({ tokenHash }) => tokenHash.equals(requestedTokenHash));
+    const now = clock.now();
+    if (!session || now - session.lastUsedAt >= SESSION_IDLE_TIMEOUT_MS) {
+      return null;
+    }
+    const { tokenHash, lastUsedAt, ...account } = session;
+    if (now - lastUsedAt >= RENEWAL_INTERVAL_MS) {
+      await database.query('UPDATE sessions SET last_used_at = $2 WHERE token_hash = $1', [
+        tokenHash,
+        now,
+      ]);
+    }
+    return account;
   }
-  const { lastUsedAt, ...account } = rows[0];
-  const idleMs = now - lastUsedAt;
-  if (idleMs >= SESSION_IDLE_TIMEOUT_MS) {
-    return null;
-  }
-  if (idleMs >= RENEWAL_INTERVAL_MS) {
-    await database.query('UPDATE sessions SET last_used_at = $2 WHERE token_hash = $1', [
-      tokenHash,
-      now,
-    ]);
-  }
-  return account;
+
+  return { resumeSession };
 }
 
 export async function deleteSession(database, tokenHash) {

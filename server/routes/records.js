@@ -2,8 +2,7 @@ import * as z from 'zod';
 import { SYNCED_COLLECTIONS } from '../../src/domain/recordSchemas.js';
 import { MAX_PUSH_RECORD_COUNT } from '../../src/domain/syncProtocol.js';
 import { validateRecords } from '../recordValidation.js';
-import { listChangedRecords } from '../repositories/records.js';
-import { createWriteBatcher } from '../writeBatcher.js';
+import { createRecordWriter, listChangedRecords } from '../repositories/records.js';
 
 // Fits a full batch of the largest valid records in three-byte characters.
 const MAX_BODY_BYTES = 8 * 1024 * 1024;
@@ -12,7 +11,7 @@ const pullSchema = z.object({ sinceRevision: z.coerce.number().int().min(0).defa
 const pushSchema = z.object({ records: z.array(z.unknown()).max(MAX_PUSH_RECORD_COUNT) });
 
 export async function registerRecordRoutes(server, { database }) {
-  const { writeRecords } = createWriteBatcher(database);
+  const writeRecords = createRecordWriter(database);
 
   for (const collection of SYNCED_COLLECTIONS) {
     server.get(`/${collection}`, { schema: { querystring: pullSchema } }, (request) =>

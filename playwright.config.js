@@ -11,7 +11,7 @@ const PREVIEW_URL = process.env.PREVIEW_URL;
 const CRY_CORPUS_DIRECTORY = process.env.CRY_CORPUS_DIRECTORY;
 
 const exportedPreview = {
-  command: `node dev/expo.cjs export dev --platform web --no-minify --output-dir .expo/preview && node e2e/support/servePreview.js ${PREVIEW_DIRECTORY} ${PREVIEW_PORT}`,
+  command: `node dev/expo.cjs export --platform web --no-minify --output-dir .expo/preview dev && node e2e/support/servePreview.js ${PREVIEW_DIRECTORY} ${PREVIEW_PORT}`,
   url: `http://127.0.0.1:${PREVIEW_PORT}`,
   timeout: 600_000,
 };

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../time.js';
+import { HOUR_MS, MINUTE_MS } from '../time.js';
 import { normalizeKeyword } from './header.js';
 import { parseDurationMs, parseTemperatureC, parseVolumeMl } from './quantities.js';
 import { SkippedRowError } from './skipReasons.js';
@@ -70,6 +70,14 @@ export class SourceRow {
         : wallClockMs - offsetMinutes * MINUTE_MS;
     if (Number.isNaN(instantMs)) throw new SkippedRowError('invalidTimeZone', rowTimeZone);
     return { instantMs, wallClockMs };
+  }
+
+  /** As getTime, but in a repeated hour it returns the second occurrence if `start` requires it. */
+  getEndTime(columnName, start) {
+    const end = this.getTime(columnName);
+    if (!start || !end || end.instantMs >= start.instantMs) return end;
+    const { timeZone, convertToInstantMs } = this.context;
+    return { ...end, instantMs: convertToInstantMs(end.wallClockMs + HOUR_MS, timeZone) - HOUR_MS };
   }
 
   /** `options` are those of parseVolumeMl. The default unit is the one in the column's name. */

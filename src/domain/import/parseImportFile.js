@@ -9,7 +9,10 @@ export function compareStartTimes(first, second) {
   return first.startAt < second.startAt ? -1 : 1;
 }
 
-function assertValidOptions({ dateOrder, timeZone }) {
+function assertValidOptions({ childId, dateOrder, timeZone }) {
+  if (typeof childId !== 'string') {
+    throw new TypeError(`childId must be a string, received ${childId}`);
+  }
   if (dateOrder && !DATE_ORDERS.includes(dateOrder)) {
     throw new RangeError(`dateOrder must be ${DATE_ORDERS.join(' or ')}, received ${dateOrder}`);
   }
@@ -23,6 +26,7 @@ function assertValidOptions({ dateOrder, timeZone }) {
  * and `requiredOptions`: the names of the options that an ambiguous file needs. While any is
  * required there are no entries. Throws ImportFileError if the file is not a known export.
  *
+ * - childId: the child who receives the entries.
  * - dateOrder: 'DMY' or 'MDY'. Applies only if the file does not prove its order.
  * - timeZone: an IANA name, for times that have no zone. The default is the device's zone.
  * - sourceChildName: one of the result's `sourceChildNames`.

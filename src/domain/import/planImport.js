@@ -1,8 +1,8 @@
+import { MAX_FUTURE_MINUTES } from '../log/parseEntryForm.js';
 import { MINUTE_MS, toCalendarDate } from '../time.js';
 import { DETAIL_FIELDS } from './createEntry.js';
 import { compareStartTimes } from './parseImportFile.js';
 
-const MAX_FUTURE_MS = 5 * MINUTE_MS;
 const ENTRIES_PER_STEP = 1000;
 const CONTENT_FIELDS = ['type', 'startAt', 'endAt', ...DETAIL_FIELDS];
 
@@ -31,7 +31,7 @@ export function* planImport({ parsedEntries, storedRecords, now }) {
     }
   }
 
-  const latestInstant = new Date(now.getTime() + MAX_FUTURE_MS).toISOString();
+  const latestInstant = new Date(now.getTime() + MAX_FUTURE_MINUTES * MINUTE_MS).toISOString();
   const plan = { entries: [], skippedRows: [], duplicateCount: 0, restoredCount: 0 };
   for (const [index, entry] of parsedEntries.entries()) {
     if (index % ENTRIES_PER_STEP === 0) yield (storedRecords.length + index) / totalCount;

@@ -5,7 +5,7 @@ import { MEASUREMENTS_BY_TYPE, parseMeasurement } from './measurements.js';
 import { getTimerEnd } from './timers.js';
 
 // Tolerates the difference between the phone's clock and the clock that the parent read.
-const MAX_FUTURE_MINUTES = 5;
+export const MAX_FUTURE_MINUTES = 5;
 
 const isInFuture = (instant, now) => getMinutesBetween(now, instant) > MAX_FUTURE_MINUTES;
 

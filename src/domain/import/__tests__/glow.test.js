@@ -33,6 +33,16 @@ test.each([
   expect(parseLines(lines).entries).toMatchObject([expectedFields]);
 });
 
+test('reads a sleep that ends in the repeated hour at an earlier clock time', () => {
+  const lines = ['Begin time,End time', '11/01/2026 1:50:00 AM,11/01/2026 1:20:00 AM'];
+
+  const { entries } = parseLines(lines, { dateOrder: 'MDY', timeZone: 'America/Chicago' });
+
+  expect(entries).toMatchObject([
+    { startAt: '2026-11-01T06:50:00.000Z', endAt: '2026-11-01T07:20:00.000Z' },
+  ]);
+});
+
 test('skips a clean diaper', () => {
   expect(listSkipReasons(parseLines([DIAPER_HEADER, `${TIME},clean,,`]))).toEqual(['dryDiaper']);
 });

@@ -3,11 +3,10 @@ import { joinNotes, readDetails, readDiaperKind, readMilk } from './draftFields.
 
 // One file per type, with no child, id or time zone.
 
-const readSleep = (row) => ({
-  type: 'sleep',
-  start: row.getTime('Begin time'),
-  end: row.getTime('End time'),
-});
+function readSleep(row) {
+  const start = row.getTime('Begin time');
+  return { type: 'sleep', start, end: row.getEndTime('End time', start) };
+}
 
 const readDiaper = (row) => ({
   type: 'diaper',

@@ -95,7 +95,7 @@ export const HUCKLEBERRY_LAYOUT = {
     const start = row.getTime('Start');
     const fields = readFields(row, start);
     // Duration is often a minute short, so End has priority.
-    const end = row.getTime('End') ?? fields.end;
+    const end = row.getEndTime('End', start) ?? fields.end;
     return [{ ...fields, start, end, note: joinNotes(row.getFreeText('Notes'), fields.note) }];
   },
 };

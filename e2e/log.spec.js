@@ -76,6 +76,35 @@ test('saves one diaper for three taps', async ({ page }) => {
   expect(await listRecords(page, 'entries')).toHaveLength(1);
 });
 
+test('saves nothing for a double tap on a quick-log tile', async ({ page }) => {
+  await openLog(page);
+  await getControl(page, 'Log diaper').hover();
+  // A paused clock keeps both taps within the double-tap timeout on a slow machine.
+  await page.clock.pauseAt('2026-01-09T14:30Z');
+
+  await getControl(page, 'Log diaper').dblclick({ delay: 50 });
+
+  await expect(getControl(page, 'Save dirty diaper')).toBeVisible();
+  expect(await listRecords(page, 'entries')).toEqual([]);
+});
+
+test('keeps an end that syncs in while the timer’s sheet is open', async ({ page }) => {
+  const timer = buildTodayEntry('sleep', '13:00');
+  const endAt = '2026-01-09T13:50:00.000Z';
+  await openLog(page, { entries: [timer] });
+  await tapControl(page, 'Log sleep');
+  await typeNote(page, 'In the stroller');
+
+  await page.evaluate(
+    (entry) => window.fennletServices.database.applyRemoteRecords('entries', [entry]),
+    { ...timer, endAt, updatedAt: '2026-01-09T14:00:00.000Z' },
+  );
+  await tapControl(page, 'Save sleep');
+
+  await expect(getText(page, 'Sleep saved')).toBeVisible();
+  expect(await listRecords(page, 'entries')).toMatchObject([{ endAt, note: 'In the stroller' }]);
+});
+
 test('keeps the form when a start 6 minutes ahead is refused', async ({ page }) => {
   await openLog(page);
   await tapControl(page, 'Log diaper');

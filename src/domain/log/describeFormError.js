@@ -7,11 +7,12 @@ const FIXED_MESSAGES = {
   endRequired: 'Choose when it ended.',
   sleepTooLong: `A sleep can be ${MAX_SLEEP_HOURS} hours at most. Check the dates.`,
   timerTooLong: `A timer can start ${MAX_SLEEP_HOURS} hours ago at most.`,
+  timerAlreadyRunning: 'Someone in your family has already started this timer.',
   foodTooLong: `Keep this to ${MAX_FOOD_LENGTH} characters.`,
   noteTooLong: `Keep the note to ${MAX_ENTRY_NOTE_LENGTH} characters.`,
 };
 
-/** Returns the user's message for an `errorCode` of parseEntryForm, in the preferred unit. */
+/** Returns the user's message for the entry form's `errorCode`, in the preferred unit. */
 export function describeFormError({ errorCode, type, preferences }) {
   if (errorCode in FIXED_MESSAGES) return FIXED_MESSAGES[errorCode];
 

@@ -22,7 +22,7 @@ function createDraftEntry({ childId, type, entries }) {
 
 /**
  * Returns what the sheet opens to log `type`: its running timer, of which a child has only one,
- * or a draft, which has no id. `startAt` puts the draft on an earlier day, where it is no timer.
+ * or a draft, which has no id. With `startAt`, the draft is a past entry and never a timer.
  */
 export function getEntryToOpen({ childId, type, startAt, entries }) {
   const draftEntry = createDraftEntry({ childId, type, entries });
@@ -74,7 +74,10 @@ export function getTimeChanges({ values, field, pickedAt, now }) {
     previousAt: values[field] ?? now,
     now,
   });
-  return { [field]: resolvedAt, fixedTime: field };
+  const changes = { [field]: resolvedAt, fixedTime: field };
+  // An end equal to the start means that the duration is unknown, so it follows the start.
+  const isDurationUnknown = values.endAt && values.endAt.getTime() === values.startAt?.getTime();
+  return isDurationUnknown ? { ...changes, endAt: resolvedAt } : changes;
 }
 
 /** Returns the changes that make the entry last `durationMinutes`. */

@@ -1,13 +1,18 @@
-import { findLastEntry, isExpiredTimer, isRunningTimer } from '../entryQueries.js';
+import { isExpiredTimer, isRunningTimer } from '../entryQueries.js';
+
+// A finished entry does not supersede a timer that was created after it and then backdated.
+const isSupersededBy = (timer, entry) =>
+  entry.type === timer.type &&
+  Date.parse(entry.startAt) > Date.parse(timer.startAt) &&
+  (isRunningTimer(entry) || Date.parse(entry.createdAt) >= Date.parse(timer.createdAt));
 
 /**
  * A stale timer no longer measures anything, so the app asks for its real end. It has expired,
- * or a later entry of its type exists, as when two phones each start a timer.
+ * or a later entry of its type supersedes it, as when two phones each start a timer.
  */
 export function isStaleTimer(entry, entries, now) {
   if (!isRunningTimer(entry)) return false;
-  const lastEntry = findLastEntry(entries, entry.type) ?? entry;
-  return isExpiredTimer(entry, now) || Date.parse(lastEntry.startAt) > Date.parse(entry.startAt);
+  return isExpiredTimer(entry, now) || entries.some((other) => isSupersededBy(entry, other));
 }
 
 export const listStaleTimers = (entries, now) =>

@@ -23,9 +23,9 @@ const TYPED_FIELDS = {
   temperature: TemperatureField,
 };
 
-export function EntrySheet({ child, type, entry, startAt }) {
+export function EntrySheet({ child, type, entry, startAt, onWritten }) {
   const navigation = useNavigation();
-  const form = useEntryForm({ childId: child.id, type, storedEntry: entry, startAt });
+  const form = useEntryForm({ childId: child.id, type, storedEntry: entry, startAt, onWritten });
   const TypedField = TYPED_FIELDS[type];
   useKeepAwake(form.isStored && form.isTimer);
 
@@ -62,6 +62,13 @@ export function EntrySheet({ child, type, entry, startAt }) {
             icon="cloud-alert-outline"
             title="Only on this phone"
             message="This entry couldn’t be synced. Check it, then save it again."
+          />
+        )}
+        {form.values.isEndRequired && (
+          <Banner
+            tone="warning"
+            icon="timer-alert-outline"
+            message="This timer was left running."
           />
         )}
         <TimeFields form={form} />

@@ -10,6 +10,7 @@ const FONT_SIZE = 54;
 const DIGIT_WIDTH = 0.6 * FONT_SIZE;
 const SEPARATOR_WIDTH = 0.27 * FONT_SIZE;
 const STEP_BUTTON_SIZE = 56;
+const PLACEHOLDER = '--';
 
 /** The input is as wide as its text, so that the unit follows the last digit. */
 function getInputWidth(text) {
@@ -43,7 +44,7 @@ export function NumberStepper({ form, measurement, label, color = 'onSurface', a
           <TextInput
             aria-label={`${label} in ${unit}`}
             value={text}
-            placeholder="0"
+            placeholder={PLACEHOLDER}
             inputMode="decimal"
             autoFocus={autoFocus}
             selectTextOnFocus
@@ -54,7 +55,7 @@ export function NumberStepper({ form, measurement, label, color = 'onSurface', a
             style={[
               styles.input,
               text === '' && styles.emptyInput,
-              { width: getInputWidth(text), color: colors[error ? 'error' : color] },
+              { width: getInputWidth(text || PLACEHOLDER), color: colors[error ? 'error' : color] },
             ]}
           />
           <Text

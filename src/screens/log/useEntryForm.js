@@ -14,36 +14,43 @@ import { selectRecentEntries } from '../../store/entryStore.js';
 const GUARDED_VALUES = ['startAt', 'endAt', 'numberText', 'food', 'note'];
 
 /** The state and actions of the entry sheet. `storedEntry` is undefined for a new entry. */
-export function useEntryForm({ childId, type, storedEntry, startAt }) {
+export function useEntryForm({ childId, type, storedEntry, startAt, onWritten }) {
   const { clock } = useServices();
   const preferences = usePreferences();
   const entries = useAppStore('entryStore', selectRecentEntries(childId));
   const saveEntry = useAppStore('entryStore', (state) => state.saveEntry);
   const deleteEntry = useAppStore('entryStore', (state) => state.deleteEntry);
 
-  const [entry] = useState(
+  const [openedEntry] = useState(
     () => storedEntry ?? getEntryToOpen({ childId, type, startAt, entries }),
   );
-  const [initialValues] = useState(() =>
-    createFormValues({ entry, entries, preferences, now: clock.now() }),
-  );
-  const [values, setValues] = useState(initialValues);
+  // The state holds only the edits, so a change that syncs in meanwhile is shown and kept.
+  const [edits, setEdits] = useState({});
   const [errorCodes, setErrorCodes] = useState(null);
-  const isStored = Boolean(entry.id);
 
-  const isChanged = (name) => values[name] !== initialValues[name];
-  const { discardDialog, closeScreen } = useDiscardGuard(GUARDED_VALUES.some(isChanged));
+  const entry = entries.find(({ id }) => id === openedEntry.id) ?? openedEntry;
+  const isStored = Boolean(entry.id);
+  const uneditedValues = createFormValues({ entry, entries, preferences, now: clock.now() });
+  const values = { ...uneditedValues, ...edits };
+
+  // valueOf makes two Dates comparable.
+  const isChanged = (name) => values[name]?.valueOf() !== uneditedValues[name]?.valueOf();
+  const { discardDialog } = useDiscardGuard(GUARDED_VALUES.some(isChanged));
 
   // The sheet still takes taps between a finished write and its removal from the screen.
   const isWrittenRef = useRef(false);
   const write = useAsyncAction(async (writeToStore) => {
     if (isWrittenRef.current) return;
     Keyboard.dismiss();
-    // Null means that another phone started the same timer; the store's notice says so.
-    if ((await writeToStore()) === null) return;
+    if ((await writeToStore()) === null) {
+      setErrorCodes({ startAt: 'timerAlreadyRunning' });
+      return;
+    }
     isWrittenRef.current = true;
-    closeScreen();
+    onWritten();
   });
+
+  const addEdits = (changes) => setEdits((currentEdits) => ({ ...currentEdits, ...changes }));
 
   function validateValues(nextValues) {
     const result = parseEntryForm({ entry, values: nextValues, preferences, now: clock.now() });
@@ -57,7 +64,7 @@ export function useEntryForm({ childId, type, storedEntry, startAt }) {
     values,
     preferences,
     isStored,
-    isTimer: initialValues.isRunning,
+    isTimer: uneditedValues.isRunning,
     hasChanges: Object.keys(values).some(isChanged),
     isWriting: write.isRunning,
     writeError: write.error,
@@ -69,16 +76,15 @@ export function useEntryForm({ childId, type, storedEntry, startAt }) {
     },
 
     changeValues(changes) {
-      setValues((currentValues) => ({ ...currentValues, ...changes }));
+      addEdits(changes);
       if (errorCodes) validateValues({ ...values, ...changes });
     },
 
     /** Saves the values with `changes` applied, or shows the errors. */
     saveValues(changes) {
-      const nextValues = { ...values, ...changes };
-      const validEntry = validateValues(nextValues);
+      const validEntry = validateValues({ ...values, ...changes });
       if (validEntry) write.run(() => saveEntry(validEntry, isStored ? entry : undefined));
-      else setValues(nextValues);
+      else addEdits(changes);
     },
 
     deleteEntry: () => write.run(() => deleteEntry(entry)),

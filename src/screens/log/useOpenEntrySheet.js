@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-/** Returns functions that open the entry sheet. `startAt` moves a new entry to an earlier day. */
+/** Returns functions that open the entry sheet. `startAt` makes a new entry a past one. */
 export function useOpenEntrySheet() {
   const navigation = useNavigation();
   return {

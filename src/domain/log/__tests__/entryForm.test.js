@@ -90,6 +90,15 @@ test.each([
   expect(changes.endAt).toEqual(new Date(expectedAt));
 });
 
+test('moves an end of unknown duration with the start', () => {
+  const entry = getEntryToOpen({ ...sleepDraft, startAt: '2026-01-08T12:00:00.000Z', entries: [] });
+  const pickedAt = new Date('2026-01-08T09:00Z');
+
+  const changes = getTimeChanges({ values: getValues(entry), field: 'startAt', pickedAt, now });
+
+  expect(changes.endAt).toEqual(pickedAt);
+});
+
 test('lists each recent food once, latest first', () => {
   const entries = ['Pear', 'Oats', 'Pear', null].map((food) =>
     buildEntry({ type: 'solids', food }),

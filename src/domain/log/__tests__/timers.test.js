@@ -22,6 +22,26 @@ test('treats the earlier of two timers of one type as stale', () => {
   expect(findActiveTimer([timer, laterTimer], 'sleep', now)).toBe(laterTimer);
 });
 
+describe('a timer that starts before a finished sleep', () => {
+  const now = new Date('2026-01-10T02:30Z');
+  const sleep = buildEntry({
+    type: 'sleep',
+    startAt: '2026-01-10T02:20Z',
+    endAt: '2026-01-10T02:21Z',
+    createdAt: '2026-01-10T02:20:00.000Z',
+  });
+
+  test('is stale when it was created before that sleep', () => {
+    expect(listStaleTimers([timer, sleep], now)).toEqual([timer]);
+  });
+
+  test('is active when it was created after that sleep', () => {
+    const backdatedTimer = { ...timer, createdAt: now.toISOString() };
+
+    expect(findActiveTimer([backdatedTimer, sleep], 'sleep', now)).toBe(backdatedTimer);
+  });
+});
+
 test('keeps a sleep timer active during a feed', () => {
   const feed = buildEntry({ type: 'breast', startAt: '2026-01-10T03:00Z' });
 

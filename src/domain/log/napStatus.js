@@ -24,6 +24,9 @@ export function getNapStatus({ child, entries, now }) {
   const maxAwakeMinutes = getMinutesBetween(wokeAt, windowEndAt);
   return {
     ...napWindow,
+    lastSleep: entries.findLast(
+      ({ type, endAt }) => type === 'sleep' && Date.parse(endAt) === wokeAt.getTime(),
+    ),
     ...getPhase(napWindow, now),
     awakeMinutes,
     elapsedFraction: Math.min(1, awakeMinutes / maxAwakeMinutes),

@@ -5,7 +5,7 @@ import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { ENTRY_ICONS } from '../../constants/entryIcons.js';
 import { RADIUS, SPACING } from '../../constants/theme.js';
-import { formatAge } from '../../domain/age.js';
+import { formatAge, getAgeDays } from '../../domain/age.js';
 import { isRunningTimer } from '../../domain/entryQueries.js';
 import { MINUTE_MS } from '../../domain/time.js';
 import { useAppStore } from '../../hooks/useAppStore.js';
@@ -25,7 +25,9 @@ function TimerBadge({ type }) {
 /** An avatar with a badge for its latest running timer. The active chip adds the name and age. */
 export function ChildChip({ child, isActive, onPress }) {
   const colors = useColors();
-  const age = formatAge(child.birthDate, useNow(MINUTE_MS));
+  const now = useNow(MINUTE_MS);
+  const age =
+    getAgeDays(child.birthDate, now) === 0 ? 'born today' : formatAge(child.birthDate, now);
   const timer = useAppStore('entryStore', selectRecentEntries(child.id)).findLast(isRunningTimer);
   const timerText = timer ? `, ${timer.type} timer running` : '';
   const borderColor = isActive ? colors.primary : colors.surface;

@@ -1,10 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
-import { IconBadge } from '../../components/IconBadge.js';
+import { IconButton } from '../../components/IconButton.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
-import { ENTRY_ICONS } from '../../constants/entryIcons.js';
 import { SPACING } from '../../constants/theme.js';
 import { formatTime } from '../../domain/format.js';
 import { SIDE_LABELS } from '../../domain/log/describeEntry.js';
@@ -12,6 +10,9 @@ import { usePreferences } from '../../hooks/usePreferences.js';
 import { Stopwatch } from '../log/Stopwatch.js';
 import { useOpenEntrySheet } from '../log/useOpenEntrySheet.js';
 import { useStopTimer } from './useStopTimer.js';
+
+const STOP_BUTTON_SIZE = 52;
+const CAPTION_PROPS = { variant: 'caption', color: 'onSurfaceVariant', maxFontSizeMultiplier: 1.2 };
 
 export function FeedTimerCard({ timer }) {
   const preferences = usePreferences();
@@ -25,28 +26,23 @@ export function FeedTimerCard({ timer }) {
         <Touchable
           label={`Feeding since ${formatTime(timer.startAt, preferences)}, ${sideLabel}`}
           onPress={() => openEntry(timer)}
-          style={styles.summary}
+          style={styles.fill}
         >
-          <IconBadge icon={ENTRY_ICONS.breast} accent="breast" size={30} />
-          <View style={styles.fill}>
-            <Stopwatch
-              startAt={timer.startAt}
-              variant="title"
-              color="breast"
-              maxFontSizeMultiplier={1.2}
-            />
-            <Text variant="footnote" color="onSurfaceVariant">
-              {sideLabel}
-            </Text>
-          </View>
+          <Text {...CAPTION_PROPS}>Feeding</Text>
+          <Stopwatch
+            startAt={timer.startAt}
+            variant="title"
+            color="breast"
+            maxFontSizeMultiplier={1.1}
+          />
+          <Text {...CAPTION_PROPS}>{sideLabel}</Text>
         </Touchable>
-        <Button
-          label="Stop"
-          accessibilityLabel="Stop feed"
+        <IconButton
           icon="stop"
+          label="Stop feed"
           variant="tonal"
           accent="breast"
-          isCompact
+          size={STOP_BUTTON_SIZE}
           onPress={stopTimer}
         />
       </Card>
@@ -58,14 +54,10 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   card: {
     flexGrow: 1,
-    justifyContent: 'space-between',
-    gap: SPACING.xs,
-    padding: SPACING.sm,
-  },
-  summary: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
-    paddingLeft: SPACING.sm,
+    gap: 0,
+    paddingVertical: SPACING.sm,
+    paddingRight: SPACING.sm,
   },
 });

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
@@ -15,48 +15,61 @@ import { LastEntryCards } from './LastEntryCards.js';
 import { SleepCard } from './SleepCard.js';
 import { StaleTimerCards } from './StaleTimerCards.js';
 
+const NOTICE_HEIGHT = 56;
+
 export function HomeScreen() {
   const child = useActiveChild();
   const entries = useAppStore('entryStore', selectRecentEntries(child?.id));
   const { openNewEntry } = useOpenEntrySheet();
   const isCompact = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
-  const [listenCardHeight, setListenCardHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [cardsHeight, setCardsHeight] = useState(0);
   if (!child) return null;
 
-  const quickLogCard = (
-    <Card style={styles.quickLog}>
-      {!isCompact && (
-        <Text variant="subtitle" role="heading" style={styles.quickLogTitle}>
-          Quick log
-        </Text>
-      )}
-      <EntryTypeTiles onSelectType={(type) => openNewEntry({ childId: child.id, type })} />
-    </Card>
+  // Without free space below the cards, a notice moves to the top, clear of both stop buttons.
+  const hasSpaceForNotice = viewportHeight - cardsHeight >= NOTICE_HEIGHT;
+  const noticeOffset = hasSpaceForNotice ? 0 : viewportHeight - NOTICE_HEIGHT - SPACING.sm;
+
+  const footer = (
+    <>
+      <ListenCard child={child} isCompact={isCompact} />
+      <Card style={styles.quickLog}>
+        {!isCompact && (
+          <Text variant="subtitle" role="heading" style={styles.quickLogTitle}>
+            Quick log
+          </Text>
+        )}
+        <EntryTypeTiles onSelectType={(type) => openNewEntry({ childId: child.id, type })} />
+      </Card>
+    </>
   );
 
   return (
     <Screen
       header={<HomeHeader activeChild={child} />}
-      footer={quickLogCard}
-      noticeOffset={listenCardHeight + SPACING.xs}
+      footer={footer}
+      isScrollable={false}
+      noticeOffset={noticeOffset}
       contentStyle={styles.content}
     >
-      <StaleTimerCards entries={entries} />
-      <SleepCard child={child} entries={entries} isCompact={isCompact} />
-      <LastEntryCards child={child} entries={entries} isCompact={isCompact} />
-      <View
-        style={styles.listen}
-        onLayout={(event) => setListenCardHeight(event.nativeEvent.layout.height)}
+      <ScrollView
+        alwaysBounceVertical={false}
+        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setCardsHeight(height)}
+        contentContainerStyle={[styles.cards, isCompact && styles.compactCards]}
       >
-        <ListenCard child={child} isCompact={isCompact} />
-      </View>
+        <StaleTimerCards entries={entries} />
+        <SleepCard child={child} entries={entries} isCompact={isCompact} />
+        <LastEntryCards child={child} entries={entries} isCompact={isCompact} />
+      </ScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: SPACING.xs },
-  listen: { marginTop: 'auto' },
+  content: { paddingHorizontal: 0, paddingBottom: 0 },
+  cards: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  compactCards: { gap: SPACING.sm },
   quickLog: { gap: SPACING.sm, paddingHorizontal: SPACING.sm, paddingVertical: SPACING.md },
   quickLogTitle: { marginHorizontal: SPACING.sm },
 });

@@ -23,13 +23,13 @@ function describeNapStatus({ phase, minutes, windowStartAt, windowEndAt }, prefe
     const closingTime = formatTime(windowEndAt, preferences);
     return { title: 'Nap window is open', detail: `${openingTime} to ${closingTime}` };
   }
-  return { title: `Nap overdue by ${duration}`, detail: `opened ${openingTime}` };
+  return { title: `Nap overdue by ${duration}`, detail: `Window opened ${openingTime}` };
 }
 
 /** The time awake as a bar that grows toward the nap window at its right end. */
-function NapBar({ napStatus, accent }) {
+function NapBar({ napStatus }) {
   const colors = useColors();
-  const backgroundColor = colors[accent];
+  const backgroundColor = colors.sleep;
   const windowWidth = toPercent(1 - napStatus.windowStartFraction);
 
   return (
@@ -45,7 +45,8 @@ function NapBar({ napStatus, accent }) {
 export function NapCard({ child, entries, napStatus }) {
   const colors = useColors();
   const preferences = usePreferences();
-  const accent = napStatus.phase === 'overdue' ? 'warning' : 'sleep';
+  const isOverdue = napStatus.phase === 'overdue';
+  const accent = isOverdue ? 'warning' : 'sleep';
   const { title, detail } = describeNapStatus(napStatus, preferences);
 
   // The prediction depends on the waking, not on the time since, so a tick does not repeat it.
@@ -65,7 +66,7 @@ export function NapCard({ child, entries, napStatus }) {
           {detail}
         </Text>
       </View>
-      <NapBar napStatus={napStatus} accent={accent} />
+      {!isOverdue && <NapBar napStatus={napStatus} />}
       {usualNapStart && (
         <Text variant="caption" color={accent}>
           Usually asleep around {formatTime(usualNapStart, preferences)}

@@ -1,42 +1,32 @@
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
-import { Touchable } from '../../components/Touchable.js';
 import { SPACING } from '../../constants/theme.js';
-import { formatDuration, formatTime } from '../../domain/format.js';
+import { findRunningTimer } from '../../domain/entryQueries.js';
+import { formatTime } from '../../domain/format.js';
 import { getNapStatus } from '../../domain/log/napStatus.js';
 import { findActiveTimer } from '../../domain/log/timers.js';
 import { getMinutesBetween } from '../../domain/time.js';
 import { useNow } from '../../hooks/useNow.js';
 import { usePreferences } from '../../hooks/usePreferences.js';
-import { useOpenEntrySheet } from '../log/useOpenEntrySheet.js';
 import { EmptyNapCard, NapCard } from './NapCard.js';
-import { SleepCounter } from './SleepCounter.js';
+import { EmptySleepCounter, SleepCounter } from './SleepCounter.js';
 import { useStopTimer } from './useStopTimer.js';
 
 function SleepingContent({ child, timer, now, isCompact }) {
   const preferences = usePreferences();
-  const { openEntry } = useOpenEntrySheet();
   const stopTimer = useStopTimer(timer);
-  const minutes = getMinutesBetween(timer.startAt, now);
-  const caption = `Fell asleep at ${formatTime(timer.startAt, preferences)}`;
 
   return (
     <>
-      <Touchable
-        label={`Sleeping for ${formatDuration(minutes)}, ${caption}`}
-        pressedScale={0.98}
-        onPress={() => openEntry(timer)}
-      >
-        <SleepCounter
-          label="Sleeping for"
-          minutes={minutes}
-          caption={caption}
-          pose="tired"
-          isEditable
-          isCompact={isCompact}
-        />
-      </Touchable>
+      <SleepCounter
+        sleep={timer}
+        label="Sleeping for"
+        minutes={getMinutesBetween(timer.startAt, now)}
+        caption={`Fell asleep at ${formatTime(timer.startAt, preferences)}`}
+        pose="tired"
+        isCompact={isCompact}
+      />
       <Button
         label={`${child.name} woke up`}
         icon="weather-sunny"
@@ -52,24 +42,29 @@ function AwakeContent({ child, entries, now, isCompact }) {
   const preferences = usePreferences();
   const napStatus = getNapStatus({ child, entries, now });
 
-  if (!napStatus) {
+  if (napStatus) {
     return (
       <>
-        <SleepCounter label="Time awake" pose="happy" isCompact={isCompact} />
-        <EmptyNapCard child={child} />
+        <SleepCounter
+          sleep={napStatus.lastSleep}
+          label="Awake for"
+          minutes={napStatus.awakeMinutes}
+          caption={`Woke up at ${formatTime(napStatus.wokeAt, preferences)}`}
+          pose={napStatus.phase === 'overdue' ? 'tired' : 'happy'}
+          isCompact={isCompact}
+        />
+        <NapCard child={child} entries={entries} napStatus={napStatus} />
       </>
     );
   }
+  // This timer is stale, and StaleTimerCards asks for its end.
+  if (findRunningTimer(entries, 'sleep')) {
+    return <EmptySleepCounter message="Not known yet" pose="unsure" isCompact={isCompact} />;
+  }
   return (
     <>
-      <SleepCounter
-        label="Awake for"
-        minutes={napStatus.awakeMinutes}
-        caption={`Woke up at ${formatTime(napStatus.wokeAt, preferences)}`}
-        pose={napStatus.phase === 'overdue' ? 'tired' : 'happy'}
-        isCompact={isCompact}
-      />
-      <NapCard child={child} entries={entries} napStatus={napStatus} />
+      <EmptySleepCounter message="No recent sleep" pose="happy" isCompact={isCompact} />
+      <EmptyNapCard child={child} />
     </>
   );
 }

@@ -3,8 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon.js';
 import { Mascot } from '../../components/mascot/Mascot.js';
 import { Text } from '../../components/Text.js';
+import { Touchable } from '../../components/Touchable.js';
 import { SPACING } from '../../constants/theme.js';
 import { formatDuration } from '../../domain/format.js';
+import { useOpenEntrySheet } from '../log/useOpenEntrySheet.js';
 
 // A tick of the counter does not redraw the mascot.
 const MemoizedMascot = memo(Mascot);
@@ -29,32 +31,48 @@ function DurationText({ minutes, isCompact }) {
   );
 }
 
-/** A duration beside the mascot. Without `minutes`, it says that the duration is unknown. */
-export function SleepCounter({ label, minutes, caption, pose, isEditable, isCompact }) {
+function MascotRow({ label, pose, isCompact, children }) {
   return (
     <View style={styles.row}>
       <View style={styles.texts}>
         <Text variant="caption" color="onSurfaceVariant">
           {label}
         </Text>
-        {minutes === undefined ? (
-          <Text variant="title">No recent sleep</Text>
-        ) : (
-          <DurationText minutes={minutes} isCompact={isCompact} />
-        )}
-        {caption && (
-          <View style={styles.row}>
-            <Text variant="caption" color="onSurfaceVariant" style={styles.caption}>
-              {caption}
-            </Text>
-            {isEditable && <Icon name="pencil-outline" size={16} color="onSurfaceVariant" />}
-          </View>
-        )}
+        {children}
       </View>
-      <MemoizedMascot pose={pose} size={isCompact ? 84 : 128} />
+      <MemoizedMascot pose={pose} size={isCompact ? 84 : 114} />
     </View>
   );
 }
+
+/** The time since `sleep` began or ended. A press opens `sleep`, to correct that time. */
+export function SleepCounter({ sleep, label, minutes, caption, pose, isCompact }) {
+  const { openEntry } = useOpenEntrySheet();
+
+  return (
+    <Touchable
+      label={`${label} ${formatDuration(minutes)}, ${caption}`}
+      pressedScale={0.98}
+      onPress={() => openEntry(sleep)}
+    >
+      <MascotRow label={label} pose={pose} isCompact={isCompact}>
+        <DurationText minutes={minutes} isCompact={isCompact} />
+        <View style={styles.row}>
+          <Text variant="caption" color="onSurfaceVariant" style={styles.caption}>
+            {caption}
+          </Text>
+          <Icon name="pencil-outline" size={16} color="onSurfaceVariant" />
+        </View>
+      </MascotRow>
+    </Touchable>
+  );
+}
+
+export const EmptySleepCounter = ({ message, pose, isCompact }) => (
+  <MascotRow label="Time awake" pose={pose} isCompact={isCompact}>
+    <Text variant="title">{message}</Text>
+  </MascotRow>
+);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },

@@ -20,6 +20,18 @@ test('splits a sleep added on an earlier day between both days', async ({ page }
   await expect(getControl(page, /, 5 h sleep/, 'group')).toBeVisible();
 });
 
+test('scrolls to an entry added on an earlier day', async ({ page }) => {
+  await openLog(page, { entries: [buildEntry({ startAt: '2026-01-08T00:30Z' })] });
+  await openTab(page, 'Day');
+  await tapControl(page, 'Previous day');
+
+  await tapControl(page, 'Add an entry');
+  await tapControl(page, 'Log diaper');
+  await tapControl(page, 'Save dirty diaper');
+
+  await expect(getControl(page, 'Dirty diaper, 12:00')).toBeInViewport();
+});
+
 test('restores a deleted entry with Undo', async ({ page }) => {
   await openLog(page, { entries: [buildTodayEntry('diaper', '13:23')] });
   await openTab(page, 'Day');

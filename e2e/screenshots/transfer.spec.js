@@ -32,7 +32,7 @@ function createLargeFamilySeed() {
 test('week', async ({ page, captureScreen }) => {
   await openWeekView(page, { seed: createSampleSeed() });
   await captureScreen('week');
-  await getControl(page, 'Report for the doctor').scrollIntoViewIfNeeded();
+  await getText(page, /^Daily averages/).scrollIntoViewIfNeeded();
   await captureScreen('week-bottom');
   for (let weekIndex = 0; weekIndex < 4; weekIndex += 1) await tapControl(page, 'Previous week');
   await captureScreen('week-empty');

@@ -2,6 +2,8 @@ import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 import { parseCalendarDate, toCalendarDate } from '../time.js';
 
+export const MINUTES_PER_DAY = 24 * 60;
+
 /**
  * Returns the half-open `{ startMs, endMs }` of a `YYYY-MM-DD` date in the phone's time zone.
  * The interval lasts 23 or 25 hours across a clock change.

@@ -1,7 +1,6 @@
 import { formatCount, formatDuration } from '../format.js';
 import { getMinutesBetween } from '../time.js';
-
-const MINUTES_PER_DAY = 24 * 60;
+import { MINUTES_PER_DAY } from './dayInterval.js';
 
 const padTwoDigits = (number) => String(number).padStart(2, '0');
 

@@ -1,11 +1,14 @@
 import { computeDayTotals } from '../dayTotals.js';
 import { isFeed } from '../entryQueries.js';
-import { addCalendarDays, getDayInterval, isInInterval } from '../log/dayInterval.js';
+import {
+  addCalendarDays,
+  getDayInterval,
+  isInInterval,
+  MINUTES_PER_DAY,
+} from '../log/dayInterval.js';
 import { getMergedSleepIntervals } from '../log/sleepIntervals.js';
 import { MINUTE_MS } from '../time.js';
 import { listDates } from './dateRanges.js';
-
-const MINUTES_PER_DAY = 24 * 60;
 
 /** Returns the clock time as a fraction of 24 hours, so one axis also fits a 23 or 25 hour day. */
 function getDayFraction(instantMs, day) {

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button.js';
 import { ChoiceButtons } from '../../components/ChoiceButtons.js';
 import { DateTimeField } from '../../components/DateTimeField.js';
 import { Text } from '../../components/Text.js';
@@ -47,6 +48,20 @@ export function BirthDateField({ form }) {
       value={birthDate && parseCalendarDate(birthDate)}
       error={form.errors.birthDate?.message}
       onChange={(date) => form.changeValues({ birthDate: toCalendarDate(date) })}
+    />
+  );
+}
+
+/** Copies the birth date of `sibling`, until the form has one. */
+export function TwinButton({ form, sibling }) {
+  if (!sibling || form.values.birthDate) return null;
+
+  return (
+    <Button
+      label={`Born the same day as ${sibling.name}`}
+      variant="tonal"
+      isCompact
+      onPress={() => form.changeValues({ birthDate: sibling.birthDate })}
     />
   );
 }

@@ -8,9 +8,9 @@ import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { SPACING } from '../../constants/theme.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
-import { useChild } from '../../hooks/useChild.js';
+import { useActiveChild, useChild } from '../../hooks/useChild.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
-import { BirthDateField, NameField, SexField } from './ChildFields.js';
+import { BirthDateField, NameField, SexField, TwinButton } from './ChildFields.js';
 import { ChildRemovalSection } from './ChildRemovalSection.js';
 import { useChildForm } from './useChildForm.js';
 
@@ -18,6 +18,7 @@ import { useChildForm } from './useChildForm.js';
 export function ChildFormScreen({ route }) {
   const childId = route.params?.childId;
   const child = useChild(childId);
+  const activeChild = useActiveChild();
   const form = useChildForm(child);
   const { discardDialog, closeScreen } = useDiscardGuard(form.hasChanges);
   const saving = useAsyncAction(async () => {
@@ -51,6 +52,7 @@ export function ChildFormScreen({ route }) {
       <Card style={styles.card}>
         <NameField form={form} />
         <BirthDateField form={form} />
+        <TwinButton form={form} sibling={activeChild} />
         <SexField form={form} />
         <PhotoField
           shape="circle"

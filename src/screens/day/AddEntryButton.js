@@ -5,6 +5,7 @@ import { IconButton } from '../../components/IconButton.js';
 import { ModalSheet } from '../../components/ModalSheet.js';
 import { RADIUS, SPACING } from '../../constants/theme.js';
 import { formatRelativeDate } from '../../domain/format.js';
+import { findActiveTimer } from '../../domain/log/timers.js';
 import { parseCalendarDate, toCalendarDate } from '../../domain/time.js';
 import { EntryTypeTiles } from '../log/EntryTypeTiles.js';
 import { useOpenEntrySheet } from '../log/useOpenEntrySheet.js';
@@ -16,16 +17,20 @@ const EARLIER_DAY_START_HOUR = 12;
 export const ADD_BUTTON_CLEARANCE = BUTTON_SIZE + 2 * SPACING.md;
 
 /** A floating button that adds an entry of any type on `date`. */
-export function AddEntryButton({ child, date, now }) {
+export function AddEntryButton({ child, entries, date, now }) {
   const { openNewEntry } = useOpenEntrySheet();
   const [isChoosingType, setIsChoosingType] = useState(false);
   const day = parseCalendarDate(date);
 
+  function getPastStart(type) {
+    if (date !== toCalendarDate(now)) return setHours(day, EARLIER_DAY_START_HOUR).toISOString();
+    // While a timer runs, another entry of its type can only be a past one.
+    return findActiveTimer(entries, type, now)?.startAt;
+  }
+
   function selectType(type) {
-    const isToday = date === toCalendarDate(now);
-    const startAt = isToday ? undefined : setHours(day, EARLIER_DAY_START_HOUR).toISOString();
     setIsChoosingType(false);
-    openNewEntry({ childId: child.id, type, startAt });
+    openNewEntry({ childId: child.id, type, startAt: getPastStart(type) });
   }
 
   return (

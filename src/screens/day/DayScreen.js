@@ -3,16 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip.js';
 import { Screen } from '../../components/Screen.js';
 import { TabHeader } from '../../components/ScreenHeader.js';
-import { RADIUS } from '../../constants/theme.js';
+import { RADIUS, SPACING } from '../../constants/theme.js';
 import { MINUTE_MS, toCalendarDate } from '../../domain/time.js';
 import { useActiveChild } from '../../hooks/useChild.js';
 import { useColors } from '../../hooks/useColors.js';
 import { useNow } from '../../hooks/useNow.js';
 import { WeekView } from '../week/WeekView.js';
+import { ADD_BUTTON_CLEARANCE } from './AddEntryButton.js';
 import { DayView } from './DayView.js';
 
 const PERIOD_LABELS = { day: 'Day', week: 'Week' };
-const ADD_BUTTON_CLEARANCE = 84;
 // The characters that fit beside the period switch on a small phone.
 const MAX_TITLE_LENGTH = 13;
 
@@ -63,7 +63,7 @@ export function DayScreen({ navigation }) {
   return (
     <Screen
       isScrollable={false}
-      noticeOffset={ADD_BUTTON_CLEARANCE}
+      noticeOffset={ADD_BUTTON_CLEARANCE + SPACING.xs}
       contentStyle={period === 'week' && styles.weekContent}
       header={
         <TabHeader title={period} childName={child.name} maxTitleLength={MAX_TITLE_LENGTH}>

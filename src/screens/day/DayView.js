@@ -73,7 +73,7 @@ export function DayView({ child, date, onChangeDate }) {
             ) : (
               <LoadingState message="Opening this day" />
             )}
-            <AddEntryButton child={child} date={date} now={now} />
+            <AddEntryButton child={child} entries={entries ?? []} date={date} now={now} />
           </Card>
         </>
       )}

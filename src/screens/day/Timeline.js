@@ -1,5 +1,4 @@
 import { format } from 'date-fns/format';
-import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text.js';
 import { SPACING, TEXT_STYLES } from '../../constants/theme.js';
@@ -7,6 +6,7 @@ import { useColors } from '../../hooks/useColors.js';
 import { usePreferences } from '../../hooks/usePreferences.js';
 import { ADD_BUTTON_CLEARANCE } from './AddEntryButton.js';
 import { TimelineItem } from './TimelineItem.js';
+import { useTimelineScroll } from './useTimelineScroll.js';
 
 const AXIS_WIDTH = 46;
 const MARK_HEIGHT = TEXT_STYLES.footnote.lineHeight;
@@ -32,30 +32,17 @@ function AxisMark({ top, label, isNow = false }) {
   );
 }
 
-/** Draws a `layout` of computeTimelineLayout, scrolled to now or else to the first entry. */
+/** Draws a `layout` of computeTimelineLayout. */
 export function Timeline({ child, date, layout }) {
   const { items, hourMarks, nowTop, height } = layout;
   const hourPattern = usePreferences().uses24HourClock ? 'H:mm' : 'h a';
-  const scrollRef = useRef(null);
-  const [initialOffset, setInitialOffset] = useState(null);
-
-  function handleLayout({ nativeEvent }) {
-    const viewportHeight = nativeEvent.layout.height;
-    if (initialOffset !== null || viewportHeight === 0) return;
-    // The now line goes just above the add button, which leaves most room for the latest entries.
-    const nowOffset = nowTop - viewportHeight + ADD_BUTTON_CLEARANCE + SPACING.xl;
-    setInitialOffset(Math.max(0, nowTop === null ? items[0].top : nowOffset));
-  }
-
-  useEffect(() => {
-    if (initialOffset) scrollRef.current.scrollTo({ y: initialOffset, animated: false });
-  }, [initialOffset]);
+  const { scrollRef, handleLayout, isMeasured } = useTimelineScroll(layout);
 
   const isClearOfNow = ({ top }) => nowTop === null || Math.abs(top - nowTop) >= MARK_HEIGHT;
 
   return (
     <ScrollView ref={scrollRef} onLayout={handleLayout} contentContainerStyle={styles.content}>
-      <View style={{ height, opacity: initialOffset === null ? 0 : 1 }}>
+      <View style={{ height, opacity: isMeasured ? 1 : 0 }}>
         {hourMarks.filter(isClearOfNow).map(({ instantMs, top }) => (
           <AxisMark key={instantMs} top={top} label={format(instantMs, hourPattern)} />
         ))}

@@ -54,7 +54,7 @@ export const STEPS = [
   {
     pose: 'tired',
     getTitle: (name) => `When was ${name} born?`,
-    message: 'Nap windows and tips follow your baby’s age.',
+    message: 'Nap windows and tips depend on age.',
     fields: ['birthDate'],
     Content: BirthDateField,
   },

@@ -33,7 +33,7 @@ const SIGNED_IN_SCOPES = [
   },
 ];
 
-export function DeleteDataScreen() {
+export function DeleteDataScreen({ navigation }) {
   const isSignedIn = useAppStore('accountStore', (state) => state.isSignedIn);
   const deleteAllData = useAppStore('resetStore', (state) => state.deleteAllData);
   const [chosenScope, setChosenScope] = useState(null);
@@ -67,9 +67,15 @@ export function DeleteDataScreen() {
       </Card>
       <Card title="What stays">
         <Text color="onSurfaceVariant">
-          Your subscription, and the count of free cry reads you’ve used. To keep a copy of the log,
-          export it from Settings first.
+          Your subscription, and the count of free cry reads you’ve used.
         </Text>
+        <Button
+          label="Keep a copy of the log"
+          icon="tray-arrow-up"
+          variant="tonal"
+          isCompact
+          onPress={() => navigation.navigate('Transfer', { screen: 'Export' })}
+        />
       </Card>
       {chosenScope && (
         <TypedConfirmationSheet

@@ -49,7 +49,7 @@ export function ExportScreen() {
             <FeatureRow
               icon="table"
               title="Opens in a spreadsheet"
-              subtitle="One row for each entry, notes included"
+              subtitle="One row an entry, with its note"
             />
             <FeatureRow
               icon="backup-restore"

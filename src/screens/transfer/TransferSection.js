@@ -15,7 +15,7 @@ const ROWS = [
     icon: 'tray-arrow-down',
     accent: 'diaper',
     title: 'Import a log',
-    subtitle: 'Bring your history from another app',
+    subtitle: 'Your history from another app',
   },
   {
     screen: 'Export',

@@ -3,14 +3,15 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
-import { SPACING, TEXT_STYLES } from '../../constants/theme.js';
+import { SHORT_SCREEN_HEIGHT, SPACING, TEXT_STYLES } from '../../constants/theme.js';
 import { parseCalendarDate } from '../../domain/time.js';
 import { describeDayColumn, listHourLabels } from '../../domain/week/chartText.js';
 import { usePreferences } from '../../hooks/usePreferences.js';
 import { RhythmColumn } from './RhythmColumn.js';
 import { RhythmLegend } from './RhythmLegend.js';
 
-const PLOT_HEIGHT = 288;
+const PLOT_HEIGHT = 264;
+const COMPACT_PLOT_HEIGHT = 216;
 const LABEL_HEIGHT = TEXT_STYLES.footnote.lineHeight;
 // Below this window width, seven 44-point columns and the axis need the screen's margins too.
 const MIN_INSET_WINDOW_WIDTH = 390;
@@ -28,7 +29,9 @@ const AxisLabel = ({ color = 'onSurfaceVariant', ...textProps }) => (
 
 export function RhythmChart({ days, onOpenDay }) {
   const preferences = usePreferences();
-  const isFullWidth = useWindowDimensions().width < MIN_INSET_WINDOW_WIDTH;
+  const { width, height } = useWindowDimensions();
+  const isFullWidth = width < MIN_INSET_WINDOW_WIDTH;
+  const plotHeight = height < SHORT_SCREEN_HEIGHT ? COMPACT_PLOT_HEIGHT : PLOT_HEIGHT;
 
   return (
     <Card style={[styles.card, isFullWidth && styles.fullWidthCard]}>
@@ -39,7 +42,7 @@ export function RhythmChart({ days, onOpenDay }) {
         <RhythmLegend />
       </View>
       <View style={styles.chart}>
-        <View aria-hidden style={styles.hourAxis}>
+        <View aria-hidden style={[styles.hourAxis, { height: plotHeight + LABEL_HEIGHT }]}>
           {listHourLabels(preferences).map((label, index) => (
             <AxisLabel key={index} align="right">
               {label}
@@ -55,7 +58,7 @@ export function RhythmChart({ days, onOpenDay }) {
             onPress={() => onOpenDay(day.date)}
             style={styles.column}
           >
-            <View style={styles.plot}>
+            <View style={[styles.plot, { height: plotHeight }]}>
               <RhythmColumn day={day} />
             </View>
             <AxisLabel align="center" color={day.isComplete ? undefined : 'primary'}>
@@ -70,7 +73,7 @@ export function RhythmChart({ days, onOpenDay }) {
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 6 },
-  fullWidthCard: { marginHorizontal: -SPACING.lg },
+  fullWidthCard: { marginHorizontal: -SPACING.lg, borderRadius: 0 },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -82,10 +85,9 @@ const styles = StyleSheet.create({
   // Half a line at each end centers every label on its hour.
   hourAxis: {
     minWidth: 38,
-    height: PLOT_HEIGHT + LABEL_HEIGHT,
     marginTop: -LABEL_HEIGHT / 2,
     justifyContent: 'space-between',
   },
   column: { flex: 1, gap: SPACING.xs },
-  plot: { height: PLOT_HEIGHT, paddingHorizontal: 5 },
+  plot: { paddingHorizontal: 5 },
 });

@@ -26,6 +26,7 @@ export function WeekView({ child, date, onChangeDate, onOpenDay }) {
   });
   const previousDays = twoWeeks.days.slice(0, DAYS_PER_WEEK);
   const days = twoWeeks.days.slice(DAYS_PER_WEEK);
+  const isEmpty = twoWeeks.isReady && !days.some(hasLoggedActivity);
 
   const openTransferScreen = (screen) => navigation.navigate('Transfer', { screen });
 
@@ -35,7 +36,7 @@ export function WeekView({ child, date, onChangeDate, onOpenDay }) {
     }
     // The empty chart keeps the layout still while the next week loads.
     if (!twoWeeks.isReady) return <RhythmChart days={days} onOpenDay={onOpenDay} />;
-    if (!days.some(hasLoggedActivity)) {
+    if (isEmpty) {
       return (
         <EmptyState
           pose="tired"
@@ -56,13 +57,6 @@ export function WeekView({ child, date, onChangeDate, onOpenDay }) {
       <>
         <RhythmChart days={days} onOpenDay={onOpenDay} />
         <WeekAverages days={days} previousDays={previousDays} />
-        <Button
-          label="Report for the doctor"
-          icon="file-document-outline"
-          variant="surface"
-          accent="primary"
-          onPress={() => openTransferScreen('Report')}
-        />
       </>
     );
   }
@@ -82,6 +76,16 @@ export function WeekView({ child, date, onChangeDate, onOpenDay }) {
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         {renderContent()}
       </ScrollView>
+      {!twoWeeks.hasFailed && !isEmpty && (
+        <Button
+          label="Report for the doctor"
+          icon="file-document-outline"
+          variant="surface"
+          accent="primary"
+          onPress={() => openTransferScreen('Report')}
+          style={styles.reportButton}
+        />
+      )}
     </View>
   );
 }
@@ -89,6 +93,7 @@ export function WeekView({ child, date, onChangeDate, onOpenDay }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   stepper: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  reportButton: { marginHorizontal: SPACING.lg, marginTop: SPACING.sm, marginBottom: SPACING.md },
   content: {
     flexGrow: 1,
     gap: SPACING.md,

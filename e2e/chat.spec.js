@@ -59,9 +59,7 @@ test('each child has a separate conversation', async ({ page, backend }) => {
   await openChat(page, backend);
   await sendQuestion(page, 'When is bedtime?');
 
-  await openTab(page, 'Home');
-  await page.getByLabel(/^Leo/).click();
-  await openTab(page, 'Ask');
+  await tapControl(page, 'Switch to Leo');
 
   await expect(getConversation(page)).toHaveText(/^I’m all ears/);
 });

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { buildConversation } from '../../test/messages.js';
 import { buildChild, CHILD_ID } from '../../test/records.js';
 import {
@@ -17,6 +18,7 @@ import {
   spendMessages,
   test,
 } from '../support/chat.js';
+import { failRecordQueries } from '../support/storage.js';
 
 const dismissNotice = (page) => page.clock.fastForward(8000);
 
@@ -31,9 +33,7 @@ test('chat signed out', async ({ page, captureScreen }) => {
 test('chat load failure', async ({ page, captureScreen }) => {
   await openApp(page, { seed: createSampleSeed({ dayCount: 1 }) });
   await getControl(page, 'Ask', 'tab').waitFor();
-  await page.evaluate(() => {
-    window.fennletServices.database.listRecords = () => Promise.reject(new Error('read failed'));
-  });
+  await failRecordQueries(page);
   await openTab(page, 'Ask');
   await captureScreen('chat-load-failed');
 });
@@ -50,7 +50,10 @@ test('chat conversation', async ({ page, backend, captureScreen }) => {
   await tapControl(page, 'Done');
   await tapControl(page, 'Report this reply');
   await captureScreen('chat-report');
-  await tapControl(page, 'Cancel');
+  await tapControl(page, 'Report reply');
+  await getControl(page, 'Reported').waitFor();
+  await captureScreen('chat-reported');
+  await dismissNotice(page);
   await sendQuestion(page, 'how much calpol can she have');
   await captureScreen('chat-dosing');
   await sendQuestion(page, 'her lips look blue');
@@ -73,13 +76,19 @@ test('chat failures', async ({ page, backend, captureScreen }) => {
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await spendMessages(backend, email, 10);
   await tapControl(page, 'Retry');
-  await getText(page, 'Daily limit reached').waitFor();
+  await getText(page, 'You’ve used today’s free questions.').waitFor();
+  await captureScreen('paywall-question-limit');
+  await tapControl(page, 'Close');
   await captureScreen('chat-daily-limit');
 });
 
-test('chat with a long name', async ({ page, backend, captureScreen }) => {
+test('chat with a long name and five children', async ({ page, backend, captureScreen }) => {
+  const siblings = ['Leo', 'Noor', 'Sam', 'Ida'].map((name) =>
+    buildChild({ id: randomUUID(), name }),
+  );
   await openChat(page, backend, {
-    children: [buildChild({ name: 'Maximiliana Wilhelmina Featherstonehaugh' })],
+    children: [buildChild({ name: 'Maximiliana Wilhelmina Featherstonehaugh' }), ...siblings],
+    settings: { activeChildId: CHILD_ID },
     messages: buildConversation({ childId: CHILD_ID, turnCount: 30, now: NOW }),
   });
   await dismissNotice(page);
@@ -88,4 +97,6 @@ test('chat with a long name', async ({ page, backend, captureScreen }) => {
   await getQuestionInput(page).fill('Is that ok?');
   await getControl(page, 'Show earlier messages').scrollIntoViewIfNeeded();
   await captureScreen('chat-history');
+  await tapControl(page, 'Switch child');
+  await captureScreen('chat-switch-child');
 });

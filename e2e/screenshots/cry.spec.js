@@ -21,6 +21,7 @@ import {
   setMicrophoneInput,
   tapListen,
 } from '../support/cry.js';
+import { failRecordQueries } from '../support/storage.js';
 import { test } from '../support/test.js';
 
 const LONG_NAME = 'Maximiliana Wilhelmina Featherstonehaugh';
@@ -102,7 +103,7 @@ test('first read with a long name', async ({ page, captureScreen }) => {
   await captureScreen('cry-result-rescored');
 });
 
-test('comfort', async ({ page, captureScreen }) => {
+test('comfort on the last free read', async ({ page, captureScreen }) => {
   const reads = [3, 2, 1].map((daysAgo) =>
     applyFeedback(buildRead({ at: subDays(NOW, daysAgo) }), 'comfort'),
   );
@@ -111,9 +112,14 @@ test('comfort', async ({ page, captureScreen }) => {
     ['bottle', -35],
     ['diaper', -10],
   ]);
-  await openApp(page, { seed: { children: [buildChild()], entries, reads } });
+  await openApp(page, {
+    seed: { children: [buildChild()], entries, reads, settings: { freeReadsUsed: 4 } },
+  });
   await readSyntheticCry(page);
   await captureScreen('cry-result-comfort');
+  await tapControl(page, 'Skip');
+  await tapListen(page);
+  await captureScreen('paywall-read-limit');
 });
 
 test('history', async ({ page, captureScreen }) => {
@@ -136,9 +142,7 @@ test('history', async ({ page, captureScreen }) => {
 
   await tapControl(page, 'Dismiss');
   await tapControl(page, 'Back');
-  await page.evaluate(() => {
-    window.fennletServices.database.listRecords = () => Promise.reject(new Error('read failed'));
-  });
+  await failRecordQueries(page);
   await tapControl(page, 'Cry history');
   await captureScreen('cry-history-error');
 });

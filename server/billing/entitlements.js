@@ -33,7 +33,7 @@ export async function getEntitlement(database, accountId, now) {
   return { isPro: expiresAt !== null && expiresAt > now, expiresAt };
 }
 
-export async function hasActiveEntitlement(database, accountId, now = new Date()) {
+export async function hasActiveEntitlement(database, accountId, now) {
   const { isPro } = await getEntitlement(database, accountId, now);
   return isPro;
 }

@@ -10,6 +10,7 @@ import {
 } from '../domain/chat/messages.js';
 import { triageQuestion } from '../domain/chatSafety.js';
 import { requestReply } from '../services/chatClient.js';
+import { selectRecentEntries } from './entryStore.js';
 
 export function createChatStore({ services: { api, clock, createId, database }, stores }) {
   return createStore((set, get) => {
@@ -59,9 +60,11 @@ export function createChatStore({ services: { api, clock, createId, database }, 
         failure: 'interrupted',
       }));
       set({ isServerReachable: failure !== 'unreachable' });
-      if (failure)
+      if (failure) {
         await saveMessages(question.childId, [{ ...question, status: 'failed', failure }]);
-      else await saveAnsweredQuestion(question, replyText);
+      } else {
+        await saveAnsweredQuestion(question, replyText);
+      }
       return failure;
     }
 
@@ -116,7 +119,7 @@ export function createChatStore({ services: { api, clock, createId, database }, 
         const { decimalSeparator, uses24HourClock } = stores.localeStore.getState();
         return buildLogSummary({
           child: findChild(childId),
-          entries: stores.entryStore.getState().recentEntriesByChildId[childId] ?? [],
+          entries: selectRecentEntries(childId)(stores.entryStore.getState()),
           cryReads: await database.listRecords('reads', { childId, from }),
           preferences: { unitVolume, unitTemp, decimalSeparator, uses24HourClock },
           now,

@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { EARLY_STOP_CRY_SEC, MAX_LISTEN_SEC } from '../analysis/cryAnalyzer.js';
 import { canStartRead } from '../domain/cry/readAllowance.js';
-import { captureCry } from './captureCry.js';
+import { captureCry } from './listening/captureCry.js';
 
 const LEVEL_COUNT = 25;
 const INITIAL_STATE = { levels: Array(LEVEL_COUNT).fill(0), progress: 0, hasHeardCry: false };
@@ -59,11 +59,8 @@ export function createListeningStore({ services: { microphone, appState, clock }
         const { settings } = stores.settingsStore.getState();
         if (!canStartRead(settings, clock.now())) return { status: 'limitReached' };
 
-        const { analysis, status } = await detectCry({ shouldPrompt, signal, onStart }).catch(
-          () => ({
-            status: 'microphoneFailed',
-          }),
-        );
+        const detection = detectCry({ shouldPrompt, signal, onStart });
+        const { analysis, status } = await detection.catch(() => ({ status: 'microphoneFailed' }));
         if (!analysis) return { status };
         try {
           return { read: await stores.cryStore.getState().createRead(child, analysis) };

@@ -31,8 +31,9 @@ export function createMilestoneStore({ services: { database }, stores }) {
     },
 
     async deleteMilestone(milestone) {
-      if (milestone.isBirth)
+      if (milestone.isBirth) {
         throw new Error(`milestone ${milestone.id} has isBirth and cannot be deleted`);
+      }
       await database.deleteRecords('milestones', [milestone]);
     },
   }));

@@ -1,17 +1,20 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ChildSwitchButton } from '../../components/ChildSwitchButton.js';
 import { Icon } from '../../components/Icon.js';
 import { TabHeader } from '../../components/ScreenHeader.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { SPACING } from '../../constants/theme.js';
 import { useAppStore } from '../../hooks/useAppStore.js';
+import { getShortName } from './getShortName.js';
 import { SummarySheet } from './SummarySheet.js';
 
 export function ChatHeader({ child }) {
   const buildSummary = useAppStore('chatStore', (state) => state.buildSummary);
   const showNotice = useAppStore('noticeStore', (state) => state.showNotice);
   const [summary, setSummary] = useState(null);
+  const linkText = `Uses ${getShortName(child)}’s last 48 hours`;
 
   const openSummary = () =>
     buildSummary(child.id).then(setSummary, () =>
@@ -20,24 +23,18 @@ export function ChatHeader({ child }) {
 
   return (
     <View>
-      <TabHeader title="Ask Fen" />
+      <TabHeader title="Ask Fen">
+        <ChildSwitchButton />
+      </TabHeader>
       <Touchable
-        label={`Uses ${child.name}’s last 48 hours. See what is sent`}
+        label={`${linkText}. See what is sent`}
         pressedScale={0.98}
         onPress={openSummary}
         style={styles.summaryLink}
       >
-        <Icon
-          name="text-box-check-outline"
-          size={18}
-          color="onSurfaceVariant"
-          style={styles.icon}
-        />
-        <Text variant="caption" color="onSurfaceVariant" numberOfLines={1} style={styles.name}>
-          Uses {child.name}
-        </Text>
-        <Text variant="caption" color="onSurfaceVariant" style={styles.period}>
-          ’s last 48 hours
+        <Icon name="text-box-check-outline" size={18} color="onSurfaceVariant" />
+        <Text variant="caption" color="onSurfaceVariant" style={styles.linkText}>
+          {linkText}
         </Text>
         <Icon name="chevron-right" size={18} color="onSurfaceVariant" />
       </Touchable>
@@ -55,7 +52,5 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     marginVertical: -10,
   },
-  icon: { marginRight: SPACING.sm },
-  name: { flexShrink: 1 },
-  period: { flexShrink: 0 },
+  linkText: { flexShrink: 1, marginLeft: SPACING.sm },
 });

@@ -15,6 +15,7 @@ function Conversation({ child }) {
   return (
     <Screen
       isScrollable={conversation.hasLoadFailed}
+      isNoticeInline
       contentStyle={styles.content}
       header={<ChatHeader child={child} />}
       footer={<ChatFooter child={child} conversation={conversation} connection={connection} />}
@@ -35,7 +36,7 @@ function Conversation({ child }) {
 
 export function ChatScreen() {
   const child = useActiveChild();
-  return child ? <Conversation key={child.id} child={child} /> : null;
+  return <Conversation key={child.id} child={child} />;
 }
 
 const styles = StyleSheet.create({

@@ -14,9 +14,8 @@ import { MAX_QUESTION_LENGTH } from '../../domain/chat/limits.js';
 import { formatCount } from '../../domain/format.js';
 import { useAppStore } from '../../hooks/useAppStore.js';
 import { useColors } from '../../hooks/useColors.js';
+import { getShortName } from './getShortName.js';
 
-// A longer name would wrap the placeholder.
-const MAX_PLACEHOLDER_NAME_LENGTH = 12;
 const MAX_LINE_COUNT = 4;
 const VERTICAL_PADDING = (MIN_TOUCH_SIZE - TEXT_STYLES.body.lineHeight) / 2;
 
@@ -56,11 +55,7 @@ export function Composer({ child, isDisabled, onSend }) {
             multiline
             editable={!isDisabled}
             value={draft}
-            placeholder={
-              child.name.length > MAX_PLACEHOLDER_NAME_LENGTH
-                ? 'Ask Fen…'
-                : `Ask about ${child.name}…`
-            }
+            placeholder={`Ask about ${getShortName(child)}…`}
             placeholderTextColor={colors.onSurfaceVariant}
             cursorColor={colors.primary}
             maxFontSizeMultiplier={MAX_FONT_SCALE}

@@ -1,10 +1,10 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState.js';
 import { Mascot } from '../../components/mascot/Mascot.js';
-import { SHORT_SCREEN_HEIGHT } from '../../constants/theme.js';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen.js';
 
 export function Greeting({ hasMessages }) {
-  const mascotSize = useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? 88 : 150;
+  const mascotSize = useIsShortScreen() ? 88 : 150;
 
   if (hasMessages) {
     return (

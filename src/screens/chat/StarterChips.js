@@ -1,10 +1,11 @@
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Chip } from '../../components/Chip.js';
-import { SHORT_SCREEN_HEIGHT, SPACING } from '../../constants/theme.js';
+import { SPACING } from '../../constants/theme.js';
 import { isSending } from '../../domain/chat/messages.js';
 import { listStarterQuestions } from '../../domain/chat/starterQuestions.js';
 import { classifyReply } from '../../domain/chatSafety.js';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen.js';
 import { useServices } from '../../hooks/useServices.js';
 
 const RECENT_MESSAGE_COUNT = 4;
@@ -12,7 +13,7 @@ const RECENT_MESSAGE_COUNT = 4;
 export function StarterChips({ child, messages, onSend }) {
   const { clock } = useServices();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const isShortScreen = useIsShortScreen();
   const recentTexts = messages.slice(-RECENT_MESSAGE_COUNT).map((message) => message.text);
   const hasNoRoom = isKeyboardVisible || (isShortScreen && messages.length > 0);
   if (hasNoRoom || classifyReply(recentTexts.at(-1)) === 'emergency') return null;

@@ -3,6 +3,7 @@ import { SectionList, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { ErrorState } from '../../components/ErrorState.js';
+import { HeaderTitles } from '../../components/HeaderTitles.js';
 import { LoadingState } from '../../components/LoadingState.js';
 import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
@@ -14,7 +15,6 @@ import { useChild } from '../../hooks/useChild.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { useServices } from '../../hooks/useServices.js';
 import { GuessExplanationButton } from './GuessExplanationButton.js';
-import { HeaderTitles } from './HeaderTitles.js';
 import { HistoryRow } from './HistoryRow.js';
 import { MatchSummaryCard } from './MatchSummaryCard.js';
 import { useOpenListen } from './useOpenListen.js';
@@ -60,6 +60,7 @@ export function CryHistoryScreen({ route }) {
   return (
     <Screen
       isScrollable={!hasReads}
+      isNoticeInline
       header={
         <ScreenHeader center={<HeaderTitles title="Cry history" subtitle={child.name} />}>
           <GuessExplanationButton />

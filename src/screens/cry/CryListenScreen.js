@@ -1,12 +1,12 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { DoctorLink } from '../../components/DoctorLink.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
-import { SHORT_SCREEN_HEIGHT } from '../../constants/theme.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useChild } from '../../hooks/useChild.js';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen.js';
 import { useServices } from '../../hooks/useServices.js';
 import { ListeningView } from './ListeningView.js';
 import { PrivacyNote } from './PrivacyNote.js';
@@ -58,7 +58,7 @@ function RecoveryButton({ status, onListen }) {
 export function CryListenScreen({ navigation, route }) {
   const child = useChild(route.params.childId);
   const { status, startListening } = useListening(child);
-  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const isShortScreen = useIsShortScreen();
   const statusMessage = MESSAGES_BY_STATUS[status];
   useAnnouncement(statusMessage?.title);
 

@@ -1,9 +1,9 @@
+import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { ErrorState } from '../../components/ErrorState.js';
 import { LoadingState } from '../../components/LoadingState.js';
 import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
-import { Button } from '../../components/Button.js';
 import { useChild } from '../../hooks/useChild.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { ContextCard } from './ContextCard.js';
@@ -35,11 +35,12 @@ export function CryResultScreen({ navigation, route }) {
   return (
     <Screen
       header={isFromHistory ? <EarlierReadHeader read={read} /> : <NewReadHeader read={read} />}
+      isNoticeInline
       footer={<FeedbackCard read={read} onDone={navigation.goBack} />}
     >
       <ResultCard child={child} read={read} isPast={isFromHistory} />
       <ContextCard child={child} read={read} />
-      <TipsCard read={read} hasActions={!isFromHistory} />
+      <TipsCard read={read} isPast={isFromHistory} />
     </Screen>
   );
 }

@@ -1,13 +1,14 @@
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text.js';
-import { SHORT_SCREEN_HEIGHT, SPACING } from '../../constants/theme.js';
+import { SPACING } from '../../constants/theme.js';
 import { useAppStore } from '../../hooks/useAppStore.js';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen.js';
 import { useKeepAwake } from '../../hooks/useKeepAwake.js';
 import { LevelMeter } from './LevelMeter.js';
 import { ListeningRing } from './ListeningRing.js';
 
 export function ListeningView({ child }) {
-  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const isShortScreen = useIsShortScreen();
   const hasHeardCry = useAppStore('listeningStore', (state) => state.hasHeardCry);
   useKeepAwake();
 

@@ -1,9 +1,10 @@
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { Mascot } from '../../components/mascot/Mascot.js';
 import { Text } from '../../components/Text.js';
-import { SHORT_SCREEN_HEIGHT, SPACING } from '../../constants/theme.js';
+import { SPACING } from '../../constants/theme.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen.js';
 import { ScoreBars } from './ScoreBars.js';
 
 // Keeps "Discomfort" on one line beside the mascot.
@@ -17,11 +18,11 @@ const getHeadings = (childName, { is, feels, wants }) => ({
   tired: { lead: `${childName} ${is} most likely`, headline: 'Tired' },
   discomfort: { lead: `${childName} most likely ${feels}`, headline: 'Discomfort' },
   comfort: { lead: `${childName} most likely ${wants}`, headline: 'Comfort' },
-  unsure: { lead: `This time Fen ${is}`, headline: 'Unsure' },
+  unsure: { lead: `About ${childName}’s cry, Fen ${is}`, headline: 'Unsure' },
 });
 
 export function ResultCard({ child, read, isPast }) {
-  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const isShortScreen = useIsShortScreen();
   const headings = getHeadings(child.name, isPast ? PAST_VERBS : PRESENT_VERBS);
   const { lead, headline } = headings[read.topLabel];
   useAnnouncement(`${lead} ${headline}`);

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { HeaderTitles } from '../../components/HeaderTitles.js';
 import { IconButton } from '../../components/IconButton.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { describeReadAllowance } from '../../domain/cry/readAllowance.js';
@@ -8,7 +9,6 @@ import { useFailureNotice } from '../../hooks/useFailureNotice.js';
 import { usePreferences } from '../../hooks/usePreferences.js';
 import { useServices } from '../../hooks/useServices.js';
 import { GuessExplanationButton } from './GuessExplanationButton.js';
-import { HeaderTitles } from './HeaderTitles.js';
 
 export function NewReadHeader({ read }) {
   const navigation = useNavigation();

@@ -47,11 +47,9 @@ export function ScoreBars({ scores }) {
       </View>
       <View style={styles.textColumn}>
         {CRY_LABELS.map((label) => (
-          <Text
-            key={label}
-            variant={getVariant(label)}
-            align="right"
-          >{`${percentages[label]}%`}</Text>
+          <Text key={label} variant={getVariant(label)} align="right">
+            {percentages[label]}%
+          </Text>
         ))}
       </View>
     </View>

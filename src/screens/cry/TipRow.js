@@ -71,8 +71,9 @@ function SoundButton({ title, trackId }) {
 
 export function TipRow({ childId, tip: { title, detail, icon, accent, action = {} } }) {
   const rowProps = { title, subtitle: detail, icon, accent };
-  if (action.timerType)
+  if (action.timerType) {
     return <TimerTipRow childId={childId} type={action.timerType} rowProps={rowProps} />;
+  }
 
   return (
     <FeatureRow {...rowProps}>

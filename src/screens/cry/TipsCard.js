@@ -6,16 +6,21 @@ import { SPACING } from '../../constants/theme.js';
 import { getTip } from '../../domain/cry/tips.js';
 import { TipRow } from './TipRow.js';
 
-export function TipsCard({ read, hasActions }) {
+function getTitle({ isPast, isChecklist }) {
+  if (isPast) return 'Fen suggested';
+  return isChecklist ? 'Try these in order' : 'Try next';
+}
+
+export function TipsCard({ read, isPast }) {
   const isChecklist = read.topLabel === 'unsure';
   const tips = read.tips.map(getTip).map((tip, index) => ({
     ...tip,
     title: isChecklist ? `${index + 1}. ${tip.title}` : tip.title,
-    action: hasActions ? tip.action : undefined,
+    action: isPast ? undefined : tip.action,
   }));
 
   return (
-    <Card title={isChecklist ? 'Try these in order' : 'Try next'} style={styles.card}>
+    <Card title={getTitle({ isPast, isChecklist })} style={styles.card}>
       {tips.map((tip) => (
         <TipRow key={tip.title} childId={read.childId} tip={tip} />
       ))}

@@ -20,10 +20,13 @@ export function useListening(child) {
   }
 
   function showOutcome({ read, status: nextStatus }) {
-    if (read) navigation.replace('CryResult', { childId: child.id, readId: read.id });
-    else if (nextStatus === 'limitReached')
+    if (read) {
+      navigation.replace('CryResult', { childId: child.id, readId: read.id });
+    } else if (nextStatus === 'limitReached') {
       navigation.getParent().replace('Paywall', { reason: 'reads' });
-    else setStatus(nextStatus);
+    } else {
+      setStatus(nextStatus);
+    }
   }
 
   function startListening({ shouldPrompt = false } = {}) {

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { ConfirmDialog } from '../../components/ConfirmDialog.js';
+import { HeaderTitles } from '../../components/HeaderTitles.js';
 import { IconBadge } from '../../components/IconBadge.js';
 import { IconButton } from '../../components/IconButton.js';
 import { Screen } from '../../components/Screen.js';
@@ -11,26 +12,19 @@ import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { Text } from '../../components/Text.js';
 import { findPreset } from '../../constants/milestonePresets.js';
 import { SPACING } from '../../constants/theme.js';
-import { formatDateAndAge, getNoteText } from '../../domain/milestones/timeline.js';
+import { formatDateAndAge, getNoteText, hasPhoto } from '../../domain/milestones/timeline.js';
 import { useAppStore } from '../../hooks/useAppStore.js';
 import { MilestoneLoader } from './MilestoneLoader.js';
 import { MilestonePhoto } from './MilestonePhoto.js';
 import { usePhotoAspectRatio } from './usePhotoAspectRatio.js';
 
-// The height that a tall photo leaves for the header, the title, the date and the buttons.
-const RESERVED_HEIGHT = 320;
-
-function usePhotoHeight(aspectRatio) {
-  const { width, height } = useWindowDimensions();
-  const cardWidth = width - 2 * SPACING.lg;
-  return Math.min(cardWidth / aspectRatio, height - RESERVED_HEIGHT);
-}
+// A narrower photo is fitted into a frame of this ratio, so that the title stays in view.
+const MIN_PHOTO_ASPECT_RATIO = 3 / 4;
 
 function MilestoneDetail({ child, milestone }) {
   const navigation = useNavigation();
   const deleteMilestone = useAppStore('milestoneStore', (state) => state.deleteMilestone);
   const { isLoading, aspectRatio } = usePhotoAspectRatio(milestone.localPhotoPath);
-  const photoHeight = usePhotoHeight(aspectRatio ?? 1);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const { icon, accent } = findPreset(milestone.kind);
   const noteText = getNoteText(milestone, child);
@@ -45,7 +39,7 @@ function MilestoneDetail({ child, milestone }) {
   }
 
   const header = (
-    <ScreenHeader title={child.name}>
+    <ScreenHeader center={<HeaderTitles title="Milestone" subtitle={child.name} />}>
       {!milestone.isBirth && (
         <IconButton
           icon="trash-can-outline"
@@ -82,10 +76,10 @@ function MilestoneDetail({ child, milestone }) {
           <MilestonePhoto
             milestone={milestone}
             resizeMode="contain"
-            style={{ height: photoHeight }}
+            style={{ aspectRatio: Math.max(aspectRatio ?? 1, MIN_PHOTO_ASPECT_RATIO) }}
           />
           <View style={styles.texts}>
-            {!aspectRatio && (
+            {!hasPhoto(milestone) && (
               <IconBadge icon={icon} accent={accent} size={96} style={styles.badge} />
             )}
             <Text variant="headline" role="heading" align="center">
@@ -127,8 +121,8 @@ export function MilestoneDetailScreen({ route }) {
 const styles = StyleSheet.create({
   content: { justifyContent: 'center' },
   card: { gap: 0, padding: 0 },
-  texts: { padding: SPACING.xl },
-  badge: { alignSelf: 'center', marginBottom: SPACING.lg },
+  texts: { padding: SPACING.xl, paddingTop: SPACING.md },
+  badge: { alignSelf: 'center', marginVertical: SPACING.md },
   note: { alignSelf: 'center', maxWidth: '100%', marginTop: SPACING.md },
   actions: { flexDirection: 'row', gap: SPACING.md },
   action: { flex: 1 },

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { DateTimeField } from '../../components/DateTimeField.js';
-import { EmptyState } from '../../components/EmptyState.js';
 import { FieldError } from '../../components/FieldError.js';
+import { HeaderTitles } from '../../components/HeaderTitles.js';
 import { PhotoField } from '../../components/PhotoField.js';
 import { SaveErrorBanner } from '../../components/SaveErrorBanner.js';
 import { Screen } from '../../components/Screen.js';
@@ -56,15 +56,10 @@ export function MilestoneFormScreen({ route }) {
     closeScreen();
   });
 
-  const header = <ScreenHeader title={editedMilestone ? 'Edit milestone' : 'New milestone'} />;
-  if (!child) {
-    return (
-      <Screen header={header}>
-        <EmptyState pose="unsure" title="This child was deleted on another phone" />
-        {discardDialog}
-      </Screen>
-    );
-  }
+  const screenTitle = editedMilestone ? 'Edit milestone' : 'New milestone';
+  const header = (
+    <ScreenHeader center={<HeaderTitles title={screenTitle} subtitle={child.name} />} />
+  );
 
   const errors = hasSubmitted ? getErrors() : {};
   const footer = (
@@ -101,6 +96,7 @@ export function MilestoneFormScreen({ route }) {
           error={errors.date?.message}
           onChange={(date) => addChanges({ date: toCalendarDate(date) })}
         />
+        <PhotoField localPhotoPath={milestone.localPhotoPath} onChange={addChanges} />
         <TextField
           label="Note"
           value={milestone.note ?? ''}
@@ -110,9 +106,6 @@ export function MilestoneFormScreen({ route }) {
           error={errors.note?.message}
           onChangeText={(note) => addChanges({ note })}
         />
-      </Card>
-      <Card>
-        <PhotoField localPhotoPath={milestone.localPhotoPath} onChange={addChanges} />
       </Card>
       {discardDialog}
     </Screen>

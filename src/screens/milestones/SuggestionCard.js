@@ -8,17 +8,19 @@ import { Touchable } from '../../components/Touchable.js';
 import { SUGGESTED_PRESETS } from '../../constants/milestonePresets.js';
 import { SPACING } from '../../constants/theme.js';
 import { suggestPresets } from '../../domain/milestones/timeline.js';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen.js';
 import { useServices } from '../../hooks/useServices.js';
 
 export function SuggestionCard({ child, milestones, onSelect }) {
   const now = useServices().clock.now();
+  const isShortScreen = useIsShortScreen();
   const presets = suggestPresets({ presets: SUGGESTED_PRESETS, child, milestones, now });
   if (presets.length === 0) return null;
 
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>
-        <Mascot pose="happy" size={120} />
+        <Mascot pose="happy" size={isShortScreen ? 88 : 120} />
         <Text variant="title" role="heading" align="center">
           Firsts worth keeping
         </Text>

@@ -8,7 +8,7 @@ export function useTimeline(childId) {
   const child = useChild(childId);
   const { records, status, reload } = useRecords('milestones', { childId });
   const timeline = useMemo(
-    () => (child && status === 'ready' ? buildTimeline(child, records) : []),
+    () => (status === 'ready' ? buildTimeline(child, records) : []),
     [child, records, status],
   );
   return { child, timeline, status, reload };

@@ -1,13 +1,14 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Svg, { Path } from 'react-native-svg';
 import { Icon } from '../../components/Icon.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { SOUND_TILE_GRADIENTS } from '../../constants/soundColors.js';
-import { RADIUS, SHORT_SCREEN_HEIGHT, SPACING } from '../../constants/theme.js';
+import { RADIUS, SPACING } from '../../constants/theme.js';
 import { useAppStore } from '../../hooks/useAppStore.js';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen.js';
 import { PlayingIndicator } from './PlayingIndicator.js';
 
 const GRADIENT_START = { x: 0.2, y: 0 };
@@ -18,7 +19,7 @@ const MAX_TITLE_FONT_SCALE = 1.5;
 
 export function SoundTile({ track }) {
   const { colors, dark: isNight } = useTheme();
-  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const isShortScreen = useIsShortScreen();
   const status = useAppStore('soundStore', (state) =>
     state.trackId === track.id ? state.status : 'stopped',
   );

@@ -26,6 +26,7 @@ export function SoundsScreen() {
       header={header}
       footer={<NowPlayingCard />}
       isScrollable={false}
+      isNoticeInline
       contentStyle={styles.content}
     >
       {/* The key resets the scroll position when the category changes. */}

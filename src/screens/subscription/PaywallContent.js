@@ -1,6 +1,4 @@
-import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { Banner } from '../../components/Banner.js';
 import { Card } from '../../components/Card.js';
 import { FeatureRow } from '../../components/FeatureRow.js';
 import { useAppStore } from '../../hooks/useAppStore.js';
@@ -23,8 +21,6 @@ export function PaywallContent({ subscription, reason, hasMessage, selectedPlan,
   const { status, canSubscribe, icon, accent, title, detail } = subscription;
   const { plans, plansStatus } = useAppStore('subscriptionStore', (state) => state);
   const { height, fontScale } = useWindowDimensions();
-  // A subscriber reaches the question limit only when the server has not verified the receipt.
-  const [isReceiptUnverified] = useState(reason === 'questions' && status === 'active');
 
   const benefits = !hasMessage && <ProBenefits />;
   const isOfferingPlans = canSubscribe && plansStatus !== 'unavailable';
@@ -33,13 +29,6 @@ export function PaywallContent({ subscription, reason, hasMessage, selectedPlan,
   return (
     <>
       <PaywallHeading tagline={getTagline(status, reason)} />
-      {isReceiptUnverified && (
-        <Banner
-          tone="warning"
-          title="Fen couldn’t check your subscription"
-          message="You don’t need to buy it again. Please retry your question in a little while."
-        />
-      )}
       {areBenefitsFirst && benefits}
       {canSubscribe ? (
         <PlanList

@@ -1,8 +1,9 @@
-import { Text } from '../../components/Text.js';
+import { Text } from './Text.js';
 
 // Keeps both lines beside three header buttons.
 const MAX_FONT_SCALE = 1.2;
 
+/** A title above a one-line subtitle, for the `center` of a ScreenHeader. */
 export function HeaderTitles({ title, subtitle }) {
   return (
     <>

@@ -1,4 +1,4 @@
-import { createCryAnalyzer } from '../analysis/cryAnalyzer.js';
+import { createCryAnalyzer } from '../../analysis/cryAnalyzer.js';
 
 // A stream reports no interruption: during a call its buffers only stop.
 const BUFFER_TIMEOUT_MS = 3000;

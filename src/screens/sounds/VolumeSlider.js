@@ -6,6 +6,8 @@ import { useAppStore } from '../../hooks/useAppStore.js';
 import { useColors } from '../../hooks/useColors.js';
 
 const STEP_PERCENT = 5;
+// On iOS the library fixes the native slider's height at 40 points, whatever the style.
+const IOS_SLIDER_SCALE = MIN_TOUCH_SIZE / 40;
 
 export function VolumeSlider() {
   const colors = useColors();
@@ -37,7 +39,11 @@ const styles = StyleSheet.create({
   slider: {
     flex: 1,
     height: MIN_TOUCH_SIZE,
-    // The style applies to a wrapper. Android's slider fills its height only when it is a row.
-    flexDirection: Platform.OS === 'android' ? 'row' : 'column',
+    ...Platform.select({
+      // The style applies to a wrapper. Android's slider fills its height only when it is a row.
+      android: { flexDirection: 'row' },
+      // The margin takes up the width that the scale adds.
+      ios: { transform: [{ scale: IOS_SLIDER_SCALE }], marginHorizontal: SPACING.sm },
+    }),
   },
 });

@@ -1,8 +1,10 @@
 import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { DoctorLink } from '../../components/DoctorLink.js';
 import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
+import { SPACING } from '../../constants/theme.js';
 import { useAppStore } from '../../hooks/useAppStore.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useServices } from '../../hooks/useServices.js';
@@ -56,6 +58,7 @@ export function PaywallScreen({ navigation, route }) {
         isLoading={operation === 'restore'}
         isDisabled={operation === 'purchase'}
         onPress={() => storeRequest.run(restorePurchases)}
+        style={styles.restoreButton}
       />
     </ScreenHeader>
   );
@@ -73,7 +76,7 @@ export function PaywallScreen({ navigation, route }) {
   );
 
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={header} footer={footer} isNoticeInline>
       <PaywallContent
         subscription={subscription}
         reason={route.params?.reason}
@@ -84,3 +87,7 @@ export function PaywallScreen({ navigation, route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  restoreButton: { paddingHorizontal: SPACING.xs },
+});

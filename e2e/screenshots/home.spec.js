@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { US_LOCALE } from '../../dev/fakeDevice.js';
 import { buildChild, buildEntry } from '../../test/records.js';
-import { createSampleSeed, openApp, openTab, tapControl } from '../support/app.js';
+import { createSampleSeed, getControl, openApp, openTab, tapControl } from '../support/app.js';
 import { buildTodayEntry, openLog } from '../support/careLog.js';
 import { test } from '../support/test.js';
 
@@ -18,12 +18,15 @@ test('home timers', async ({ page, captureScreen }) => {
   await openApp(page, { seed: createSampleSeed() });
   await tapControl(page, 'Log breast');
   await tapControl(page, 'Start on the right');
+  await getControl(page, 'Undo').waitFor();
   await captureScreen('home-undo');
   await page.clock.fastForward('04:07');
   await captureScreen('home-feeding');
   await tapControl(page, 'Stop feed');
   await tapControl(page, 'Log sleep');
   await tapControl(page, 'Start timer');
+  await getControl(page, 'Undo').waitFor();
+  await captureScreen('home-sleeping-undo');
   await tapControl(page, 'Dismiss');
   await page.clock.fastForward('42:00');
   await captureScreen('home-sleeping');

@@ -1,4 +1,4 @@
-export const MAX_FILE_MEGABYTES = 50;
+const MAX_FILE_MEGABYTES = 50;
 export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
 
 const MESSAGE_BUILDERS = {

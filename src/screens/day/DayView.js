@@ -17,13 +17,17 @@ import { getRowHeight } from './TimelineItem.js';
 import { TotalsCard } from './TotalsCard.js';
 
 const HOUR_HEIGHT = 60;
+// The characters that fit on one line of the date stepper on a small phone.
+const MAX_DAY_LABEL_LENGTH = 21;
 
-/** Returns "Today, 9 January", "Yesterday, 8 January" or "Wed, 7 January". */
+/** Returns "Today, 9 January", "Yesterday, 8 January" or "Wed, 24 Sep 2025". */
 function formatDayLabel(date, now) {
   const day = parseCalendarDate(date);
   const dateText = formatDate(day, now);
   const relativeText = formatRelativeDate(day, now);
-  return `${relativeText === dateText ? format(day, 'EEE') : relativeText}, ${dateText}`;
+  const label = `${relativeText === dateText ? format(day, 'EEE') : relativeText}, ${dateText}`;
+  if (label.length <= MAX_DAY_LABEL_LENGTH) return label;
+  return label.replace(format(day, 'MMMM'), format(day, 'MMM'));
 }
 
 function DayEntries({ child, entries, date, now }) {

@@ -14,7 +14,7 @@ import { useColors } from '../../hooks/useColors.js';
 import { usePreferences } from '../../hooks/usePreferences.js';
 import { useOpenEntrySheet } from '../log/useOpenEntrySheet.js';
 
-// Row heights are fixed, so text neither wraps nor grows past them.
+// Row heights are fixed, so text must not grow past them.
 const ROW_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.25 };
 
 const ICON_SIZE = 18;
@@ -70,11 +70,17 @@ export const TimelineItem = memo(function TimelineItem({
       >
         <View style={styles.row}>
           <Icon name={ENTRY_ICONS[entry.type]} size={ICON_SIZE} color={accent} />
-          <Text variant="label" color={accent} style={styles.fill} {...ROW_TEXT_PROPS}>
+          <Text
+            variant="label"
+            color={accent}
+            style={styles.description}
+            {...ROW_TEXT_PROPS}
+            numberOfLines={2}
+          >
             {description}
           </Text>
           {entry.syncError && <Icon name="cloud-alert-outline" size={ICON_SIZE} color="warning" />}
-          <Text variant="caption" color={accent} {...ROW_TEXT_PROPS}>
+          <Text variant="footnote" color={accent} {...ROW_TEXT_PROPS}>
             {timeText}
           </Text>
         </View>
@@ -109,7 +115,8 @@ const styles = StyleSheet.create({
     height: MIN_TOUCH_SIZE,
     paddingHorizontal: SPACING.md,
   },
-  note: { marginTop: -10, marginLeft: TEXT_INSET, marginRight: SPACING.md },
+  description: { flex: 1, lineHeight: 16 },
+  note: { marginTop: -6, marginLeft: TEXT_INSET, marginRight: SPACING.md },
   wakeTime: { position: 'absolute', left: TEXT_INSET, bottom: SPACING.sm },
   advice: { paddingHorizontal: SPACING.md },
 });

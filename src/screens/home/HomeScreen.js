@@ -16,6 +16,8 @@ import { SleepCard } from './SleepCard.js';
 import { StaleTimerCards } from './StaleTimerCards.js';
 
 const NOTICE_HEIGHT = 56;
+// A notice can overlap the padding of the cards above it and of the footer below it.
+const NOTICE_OVERLAP = SPACING.sm;
 
 export function HomeScreen() {
   const child = useActiveChild();
@@ -27,8 +29,8 @@ export function HomeScreen() {
   if (!child) return null;
 
   // Without free space below the cards, a notice moves to the top, clear of both stop buttons.
-  const hasSpaceForNotice = viewportHeight - cardsHeight >= NOTICE_HEIGHT;
-  const noticeOffset = hasSpaceForNotice ? 0 : viewportHeight - NOTICE_HEIGHT - SPACING.sm;
+  const hasSpaceForNotice = viewportHeight - cardsHeight >= NOTICE_HEIGHT - 2 * NOTICE_OVERLAP;
+  const noticeOffset = hasSpaceForNotice ? -NOTICE_OVERLAP : viewportHeight - NOTICE_HEIGHT;
 
   const footer = (
     <>

@@ -75,7 +75,7 @@ export function SleepCard({ child, entries, isCompact }) {
   const timer = findActiveTimer(entries, 'sleep', now);
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isCompact && styles.compactCard]}>
       {timer ? (
         <SleepingContent child={child} timer={timer} now={now} isCompact={isCompact} />
       ) : (
@@ -87,4 +87,5 @@ export function SleepCard({ child, entries, isCompact }) {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, paddingTop: SPACING.sm },
+  compactCard: { paddingBottom: SPACING.md },
 });

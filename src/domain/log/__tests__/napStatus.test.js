@@ -25,6 +25,19 @@ test('reports 0 awakeMinutes for a sleep that ends ahead of now', () => {
   expect(getStatusAt('09:57:00').awakeMinutes).toBe(0);
 });
 
+test('returns the sleep that ended last as lastSleep', () => {
+  const enclosedSleep = buildEntry({
+    type: 'sleep',
+    startAt: '2026-01-10T09:10Z',
+    endAt: '2026-01-10T09:30Z',
+  });
+  const now = new Date('2026-01-10T10:30Z');
+
+  const { lastSleep } = getNapStatus({ child, entries: [...entries, enclosedSleep], now });
+
+  expect(lastSleep).toBe(entries[0]);
+});
+
 test('limits elapsedFraction to 1 when overdue', () => {
   expect(getStatusAt('13:00:00').elapsedFraction).toBe(1);
 });

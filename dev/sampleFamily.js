@@ -1,6 +1,6 @@
 import { subDays } from 'date-fns/subDays';
 import { subMinutes } from 'date-fns/subMinutes';
-import { v4 as createId } from 'uuid';
+import { v4 as createUuid } from 'uuid';
 import { toCalendarDate } from '../src/domain/time.js';
 
 // Invented data for the preview, the screenshots and the benchmarks.
@@ -14,6 +14,10 @@ const SAMPLE_CHILD_IDS = [
   '22222222-2222-4222-8222-222222222222',
 ];
 const MINUTES_AWAKE_NOW = 38;
+
+// Hermes has no crypto.getRandomValues, which uuid uses by default.
+const createId = () =>
+  createUuid({ random: Uint8Array.from({ length: 16 }, () => Math.random() * 256) });
 
 /** Returns an irregular but repeatable whole number from 0 to `maxValue`. */
 const getVariation = (cycleIndex, maxValue) =>

@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
 import { RADIUS, SPACING } from '../constants/theme.js';
 import { useAsyncAction } from '../hooks/useAsyncAction.js';
 import { useColors } from '../hooks/useColors.js';
 import { Button } from './Button.js';
 import { FieldError } from './FieldError.js';
+import { ModalPortal } from './ModalPortal.js';
 import { Text } from './Text.js';
 
 /** A question, open while mounted. It shows the progress and failure of an async `onConfirm`. */
@@ -26,7 +27,7 @@ export function ConfirmDialog({
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <Portal>
+    <ModalPortal>
       <Modal
         visible
         onDismiss={onCancel}
@@ -55,7 +56,7 @@ export function ConfirmDialog({
           </View>
         </ScrollView>
       </Modal>
-    </Portal>
+    </ModalPortal>
   );
 }
 

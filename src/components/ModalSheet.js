@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { BackHandler, Keyboard, Platform } from 'react-native';
-import { Portal } from 'react-native-paper';
+import { ModalPortal } from './ModalPortal.js';
 import { Sheet } from './Sheet.js';
 
 /** A Sheet above the current screen, open while mounted. The Android back button closes it. */
@@ -17,8 +17,8 @@ export function ModalSheet({ onClose, ...sheetProps }) {
   }, [onClose]);
 
   return (
-    <Portal>
+    <ModalPortal>
       <Sheet onClose={onClose} {...sheetProps} />
-    </Portal>
+    </ModalPortal>
   );
 }

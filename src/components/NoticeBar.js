@@ -8,8 +8,8 @@ import { Button } from './Button.js';
 import { IconButton } from './IconButton.js';
 import { Text } from './Text.js';
 
-/** Shows the notice on the focused screen, `offset` points above the bottom of its parent. */
-export function NoticeBar({ offset }) {
+/** Shows the notice while its screen is focused. */
+export function NoticeBar({ style }) {
   const colors = useColors();
   const isScreenVisible = useIsVisible();
   const notice = useAppStore('noticeStore', (state) => state.notice);
@@ -28,10 +28,7 @@ export function NoticeBar({ offset }) {
   }
 
   return (
-    <View
-      role="status"
-      style={[styles.bar, { bottom: offset + SPACING.xs, backgroundColor: colors.inverseSurface }]}
-    >
+    <View role="status" style={[styles.bar, { backgroundColor: colors.inverseSurface }, style]}>
       <Text variant="label" color="inverseOnSurface" style={styles.text}>
         {notice.text}
       </Text>
@@ -57,9 +54,8 @@ export function NoticeBar({ offset }) {
 
 const styles = StyleSheet.create({
   bar: {
-    position: 'absolute',
-    left: SPACING.lg,
-    right: SPACING.lg,
+    marginHorizontal: SPACING.lg,
+    marginVertical: SPACING.xs,
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: RADIUS.button,

@@ -15,13 +15,13 @@ const GRADIENT_END = { x: 0.9, y: 1 };
 /**
  * The gradient, the safe-area insets and keyboard avoidance. `header` and `footer` stay fixed.
  * `children` scroll, unless `isScrollable` is false because they bring their own list.
- * A notice appears above the footer; `noticeOffset` raises it above controls in the content.
+ * A notice appears below the content, or floats over it `noticeOffset` points from its bottom.
  */
 export function Screen({
   header,
   footer,
   isScrollable = true,
-  noticeOffset = 0,
+  noticeOffset,
   contentStyle,
   children,
 }) {
@@ -31,6 +31,9 @@ export function Screen({
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   // Without a footer, the content scrolls under the home bar and ends above it.
   const scrolledInset = isScrollable && !footer ? bottomInset : 0;
+  const noticeStyle = noticeOffset
+    ? [styles.floatingNotice, { bottom: noticeOffset }]
+    : { marginBottom: SPACING.xs + scrolledInset };
 
   return (
     <LinearGradient
@@ -66,7 +69,7 @@ export function Screen({
             ) : (
               <View style={[styles.content, styles.fill, contentStyle]}>{children}</View>
             )}
-            <NoticeBar offset={noticeOffset + scrolledInset} />
+            <NoticeBar style={noticeStyle} />
           </View>
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
@@ -77,6 +80,7 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  floatingNotice: { position: 'absolute', left: 0, right: 0 },
   header: {
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -14,6 +14,19 @@ import { Text } from './Text.js';
 const ENTRY_OFFSET = 120;
 const DISMISS_DRAG_DISTANCE = 80;
 const TIMING = { duration: ANIMATION_DURATION_MS };
+const DOUBLE_TAP_INTERVAL_MS = 250;
+
+/** Absorbs the second tap of a double tap on the control that opened the sheet. */
+function DoubleTapGuard() {
+  const [isActive, setIsActive] = useState(true);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsActive(false), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+
+  return isActive && <View collapsable={false} style={StyleSheet.absoluteFill} />;
+}
 
 /**
  * A bottom sheet that fills its parent: a transparent route, or a Portal through ModalSheet.
@@ -93,6 +106,7 @@ export function Sheet({ title, subtitle, icon, accent, headerAction, footer, onC
           {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
+      <DoubleTapGuard />
     </View>
   );
 }

@@ -7,6 +7,18 @@ import { Text } from './Text.js';
 
 const COUNTER_THRESHOLD_RATIO = 0.8;
 
+// A Portal delivers `value` one commit after the keystroke. TextInput would meanwhile write the old
+// text to the native view, which moves the cursor and breaks word composition.
+function useImmediateText(value) {
+  const [text, setText] = useState(value);
+  const [previousValue, setPreviousValue] = useState(value);
+  if (value !== previousValue) {
+    setPreviousValue(value);
+    setText(value);
+  }
+  return [text, setText];
+}
+
 /** A labelled TextInput. `characterLimit` shows a counter near the limit and cuts no text. */
 export function TextField({
   label,
@@ -14,12 +26,14 @@ export function TextField({
   error,
   characterLimit,
   multiline,
+  onChangeText,
   onFocus,
   onBlur,
   style,
   ...inputProps
 }) {
   const colors = useColors();
+  const [text, setText] = useImmediateText(value);
   const [isFocused, setIsFocused] = useState(false);
   const idleBorderColor = isFocused ? colors.primary : colors.surfaceVariant;
   const hasCounter = value.length >= characterLimit * COUNTER_THRESHOLD_RATIO;
@@ -41,11 +55,15 @@ export function TextField({
       </View>
       <TextInput
         aria-label={label}
-        value={value}
+        value={text}
         multiline={multiline}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.onSurfaceVariant}
         cursorColor={colors.primary}
+        onChangeText={(typedText) => {
+          setText(typedText);
+          onChangeText(typedText);
+        }}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

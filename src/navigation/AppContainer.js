@@ -3,7 +3,8 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useColorScheme } from 'react-native';
-import { Portal, ThemeProvider } from 'react-native-paper';
+import { ThemeProvider } from 'react-native-paper';
+import { ModalHost } from '../components/ModalPortal.js';
 import { NoticeLifecycle } from '../components/NoticeLifecycle.js';
 import { DAY_THEME, NIGHT_THEME } from '../constants/theme.js';
 import { useAppStore } from '../hooks/useAppStore.js';
@@ -51,7 +52,7 @@ export function AppContainer({ children }) {
       <NoticeLifecycle />
       <ErrorBoundary FallbackComponent={CrashScreen}>
         <NavigationContainer theme={navigationTheme}>
-          <Portal.Host>{children}</Portal.Host>
+          <ModalHost>{children}</ModalHost>
         </NavigationContainer>
       </ErrorBoundary>
     </ThemeProvider>

@@ -1,10 +1,37 @@
-import { tzOffset } from '@date-fns/tz/tzOffset';
 import { DAY_MS, MINUTE_MS } from '../time.js';
+
+// Hermes implements `timeZoneName: 'longOffset'` incompletely, so an offset is derived from the
+// wall-clock time, which is formatted as "1/9/2026, 13:58".
+const WALL_CLOCK_OPTIONS = {
+  year: 'numeric',
+  month: 'numeric',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: 'numeric',
+  hour12: false,
+};
+const formatsByTimeZone = new Map();
+
+function getWallClockMs(instantMs, timeZone) {
+  if (!formatsByTimeZone.has(timeZone)) {
+    const options = { ...WALL_CLOCK_OPTIONS, timeZone };
+    formatsByTimeZone.set(timeZone, new Intl.DateTimeFormat('en-US', options));
+  }
+  const text = formatsByTimeZone.get(timeZone).format(instantMs);
+  const [month, day, year, hour, minute] = text.match(/\d+/g).map(Number);
+  // Midnight is hour 24 in this format.
+  return Date.UTC(year, month - 1, day, hour % 24, minute);
+}
 
 /** Returns NaN for an unknown `timeZone`. Without one, the device's zone applies. */
 export function getOffsetMs(instantMs, timeZone) {
-  const date = new Date(instantMs);
-  return (timeZone ? tzOffset(timeZone, date) : -date.getTimezoneOffset()) * MINUTE_MS;
+  if (!timeZone) return -new Date(instantMs).getTimezoneOffset() * MINUTE_MS;
+  const minuteStartMs = Math.floor(instantMs / MINUTE_MS) * MINUTE_MS;
+  try {
+    return getWallClockMs(minuteStartMs, timeZone) - minuteStartMs;
+  } catch {
+    return NaN;
+  }
 }
 
 /**

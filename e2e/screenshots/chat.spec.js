@@ -19,6 +19,7 @@ import {
   test,
 } from '../support/chat.js';
 import { failRecordQueries } from '../support/storage.js';
+import { runBillingCommand } from '../support/subscription.js';
 
 const dismissNotice = (page) => page.clock.fastForward(8000);
 
@@ -80,6 +81,10 @@ test('chat failures', async ({ page, backend, captureScreen }) => {
   await captureScreen('paywall-question-limit');
   await tapControl(page, 'Close');
   await captureScreen('chat-daily-limit');
+  await page.route('**/entitlement', (route) => route.abort());
+  await runBillingCommand(page, 'purchase', 'yearly');
+  await getText(page, 'Couldn’t confirm Fennlet Pro').waitFor();
+  await captureScreen('chat-pro-unconfirmed');
 });
 
 test('chat with a long name and five children', async ({ page, backend, captureScreen }) => {

@@ -6,8 +6,8 @@ import { TabHeader } from '../../components/ScreenHeader.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { SPACING } from '../../constants/theme.js';
+import { getShortName } from '../../domain/childName.js';
 import { useAppStore } from '../../hooks/useAppStore.js';
-import { getShortName } from './getShortName.js';
 import { SummarySheet } from './SummarySheet.js';
 
 export function ChatHeader({ child }) {
@@ -33,7 +33,13 @@ export function ChatHeader({ child }) {
         style={styles.summaryLink}
       >
         <Icon name="text-box-check-outline" size={18} color="onSurfaceVariant" />
-        <Text variant="caption" color="onSurfaceVariant" style={styles.linkText}>
+        <Text
+          variant="caption"
+          color="onSurfaceVariant"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={styles.linkText}
+        >
           {linkText}
         </Text>
         <Icon name="chevron-right" size={18} color="onSurfaceVariant" />

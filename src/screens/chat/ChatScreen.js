@@ -2,9 +2,10 @@ import { StyleSheet } from 'react-native';
 import { ErrorState } from '../../components/ErrorState.js';
 import { Screen } from '../../components/Screen.js';
 import { useActiveChild } from '../../hooks/useChild.js';
-import { ChatFooter } from './ChatFooter.js';
 import { ChatHeader } from './ChatHeader.js';
+import { MedicalNotice } from './MedicalNotice.js';
 import { MessageList } from './MessageList.js';
+import { QuestionControls } from './QuestionControls.js';
 import { useConnection } from './useConnection.js';
 import { useConversation } from './useConversation.js';
 
@@ -15,10 +16,16 @@ function Conversation({ child }) {
   return (
     <Screen
       isScrollable={conversation.hasLoadFailed}
-      isNoticeInline
       contentStyle={styles.content}
       header={<ChatHeader child={child} />}
-      footer={<ChatFooter child={child} conversation={conversation} connection={connection} />}
+      footer={
+        <>
+          {!conversation.hasLoadFailed && (
+            <QuestionControls child={child} conversation={conversation} connection={connection} />
+          )}
+          <MedicalNotice />
+        </>
+      }
     >
       {conversation.hasLoadFailed && (
         <ErrorState title="Couldn’t open this chat" onRetry={conversation.reload} />

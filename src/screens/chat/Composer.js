@@ -11,10 +11,10 @@ import {
   TEXT_STYLES,
 } from '../../constants/theme.js';
 import { MAX_QUESTION_LENGTH } from '../../domain/chat/limits.js';
+import { getShortName } from '../../domain/childName.js';
 import { formatCount } from '../../domain/format.js';
 import { useAppStore } from '../../hooks/useAppStore.js';
 import { useColors } from '../../hooks/useColors.js';
-import { getShortName } from './getShortName.js';
 
 const MAX_LINE_COUNT = 4;
 const VERTICAL_PADDING = (MIN_TOUCH_SIZE - TEXT_STYLES.body.lineHeight) / 2;
@@ -24,6 +24,7 @@ export function Composer({ child, isDisabled, onSend }) {
   const draft = useAppStore('chatStore', (state) => state.draftsByChildId[child.id] ?? '');
   const setDraft = useAppStore('chatStore', (state) => state.setDraft);
   const [isFocused, setIsFocused] = useState(false);
+  const placeholder = `Ask about ${getShortName(child)}…`;
   const text = draft.trim();
   const excessLength = text.length - MAX_QUESTION_LENGTH;
   const canSend = !isDisabled && text !== '' && excessLength <= 0;
@@ -43,19 +44,19 @@ export function Composer({ child, isDisabled, onSend }) {
       />
       <View style={[styles.field, { backgroundColor, borderColor }]}>
         <View style={styles.inputArea}>
-          {/* This invisible copy of the draft gives the input its height. */}
+          {/* This invisible copy of the text gives the input its height. */}
           <Text
             aria-hidden
             numberOfLines={MAX_LINE_COUNT}
             style={[styles.text, styles.sizer]}
-          >{`${draft} `}</Text>
+          >{`${draft || placeholder} `}</Text>
           <TextInput
             aria-label="Your question"
             aria-disabled={isDisabled}
             multiline
             editable={!isDisabled}
             value={draft}
-            placeholder={`Ask about ${getShortName(child)}…`}
+            placeholder={placeholder}
             placeholderTextColor={colors.onSurfaceVariant}
             cursorColor={colors.primary}
             maxFontSizeMultiplier={MAX_FONT_SCALE}

@@ -60,7 +60,6 @@ export function CryHistoryScreen({ route }) {
   return (
     <Screen
       isScrollable={!hasReads}
-      isNoticeInline
       header={
         <ScreenHeader center={<HeaderTitles title="Cry history" subtitle={child.name} />}>
           <GuessExplanationButton />

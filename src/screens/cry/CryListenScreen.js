@@ -4,6 +4,7 @@ import { DoctorLink } from '../../components/DoctorLink.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
+import { getShortName } from '../../domain/childName.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useChild } from '../../hooks/useChild.js';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen.js';
@@ -16,8 +17,7 @@ const MESSAGES_BY_STATUS = {
   undetermined: {
     pose: 'listening',
     title: 'May Fen use the microphone?',
-    message:
-      'Fen listens for up to 10 seconds, only when you ask. The sound never leaves your phone.',
+    message: 'Fen listens for up to 10 seconds. The sound never leaves your phone.',
   },
   denied: {
     pose: 'discomfort',
@@ -65,7 +65,7 @@ export function CryListenScreen({ navigation, route }) {
   if (!statusMessage) {
     return (
       <Screen
-        header={<ScreenHeader isModal title={`Listening to ${child.name}`} />}
+        header={<ScreenHeader isModal title={`Listening to ${getShortName(child)}`} />}
         footer={<Button label="Cancel" variant="surface" onPress={navigation.goBack} />}
         contentStyle={styles.content}
       >
@@ -92,7 +92,11 @@ export function CryListenScreen({ navigation, route }) {
       contentStyle={styles.content}
     >
       <EmptyState {...statusMessage} mascotSize={isShortScreen ? 120 : 210} />
-      {isAwaitingPermission ? <PrivacyNote /> : <DoctorLink isCentered />}
+      {isAwaitingPermission ? (
+        <PrivacyNote />
+      ) : (
+        <DoctorLink isCentered maxFontSizeMultiplier={1.3} />
+      )}
     </Screen>
   );
 }

@@ -35,7 +35,6 @@ export function CryResultScreen({ navigation, route }) {
   return (
     <Screen
       header={isFromHistory ? <EarlierReadHeader read={read} /> : <NewReadHeader read={read} />}
-      isNoticeInline
       footer={<FeedbackCard read={read} onDone={navigation.goBack} />}
     >
       <ResultCard child={child} read={read} isPast={isFromHistory} />

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text.js';
 import { SPACING } from '../../constants/theme.js';
+import { getShortName } from '../../domain/childName.js';
 import { useAppStore } from '../../hooks/useAppStore.js';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen.js';
 import { useKeepAwake } from '../../hooks/useKeepAwake.js';
@@ -17,8 +18,8 @@ export function ListeningView({ child }) {
       <ListeningRing size={isShortScreen ? 210 : 320} />
       <LevelMeter height={isShortScreen ? 44 : 64} />
       <View style={styles.texts}>
-        <Text variant="headline" align="center" numberOfLines={2}>
-          {hasHeardCry ? `I can hear ${child.name}` : 'I’m all ears'}
+        <Text variant="headline" align="center" maxFontSizeMultiplier={1}>
+          {hasHeardCry ? `I can hear ${getShortName(child)}` : 'I’m all ears'}
         </Text>
         <Text color="onSurfaceVariant" align="center">
           Hold your phone close. Just a moment.

@@ -11,15 +11,12 @@ import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { Text } from '../../components/Text.js';
 import { findPreset } from '../../constants/milestonePresets.js';
-import { SPACING } from '../../constants/theme.js';
+import { RADIUS, SPACING } from '../../constants/theme.js';
 import { formatDateAndAge, getNoteText, hasPhoto } from '../../domain/milestones/timeline.js';
 import { useAppStore } from '../../hooks/useAppStore.js';
 import { MilestoneLoader } from './MilestoneLoader.js';
 import { MilestonePhoto } from './MilestonePhoto.js';
 import { usePhotoAspectRatio } from './usePhotoAspectRatio.js';
-
-// A narrower photo is fitted into a frame of this ratio, so that the title stays in view.
-const MIN_PHOTO_ASPECT_RATIO = 3 / 4;
 
 function MilestoneDetail({ child, milestone }) {
   const navigation = useNavigation();
@@ -72,28 +69,28 @@ function MilestoneDetail({ child, milestone }) {
   return (
     <Screen header={header} footer={footer} contentStyle={styles.content}>
       {!isLoading && (
-        <Card style={styles.card}>
-          <MilestonePhoto
-            milestone={milestone}
-            resizeMode="contain"
-            style={{ aspectRatio: Math.max(aspectRatio ?? 1, MIN_PHOTO_ASPECT_RATIO) }}
-          />
-          <View style={styles.texts}>
-            {!hasPhoto(milestone) && (
-              <IconBadge icon={icon} accent={accent} size={96} style={styles.badge} />
-            )}
-            <Text variant="headline" role="heading" align="center">
+        <Card>
+          {!hasPhoto(milestone) && (
+            <IconBadge icon={icon} accent={accent} size={96} style={styles.badge} />
+          )}
+          <View>
+            <Text variant="headline" role="heading" align="center" maxFontSizeMultiplier={1.2}>
               {milestone.title}
             </Text>
             <Text color="onSurfaceVariant" align="center">
               {formatDateAndAge(milestone, child)}
             </Text>
-            {noteText !== '' && (
-              <Text selectable style={styles.note}>
-                {noteText}
-              </Text>
-            )}
           </View>
+          <MilestonePhoto
+            milestone={milestone}
+            aspectRatio={aspectRatio ?? 1}
+            style={styles.photo}
+          />
+          {noteText !== '' && (
+            <Text selectable style={styles.note}>
+              {noteText}
+            </Text>
+          )}
         </Card>
       )}
       {isConfirmingDeletion && (
@@ -120,10 +117,9 @@ export function MilestoneDetailScreen({ route }) {
 
 const styles = StyleSheet.create({
   content: { justifyContent: 'center' },
-  card: { gap: 0, padding: 0 },
-  texts: { padding: SPACING.xl, paddingTop: SPACING.md },
-  badge: { alignSelf: 'center', marginVertical: SPACING.md },
-  note: { alignSelf: 'center', maxWidth: '100%', marginTop: SPACING.md },
+  badge: { alignSelf: 'center', marginTop: SPACING.sm },
+  photo: { borderRadius: RADIUS.field },
+  note: { alignSelf: 'center', maxWidth: '100%' },
   actions: { flexDirection: 'row', gap: SPACING.md },
   action: { flex: 1 },
 });

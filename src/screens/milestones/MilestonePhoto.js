@@ -2,13 +2,13 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon.js';
 import { Photo } from '../../components/Photo.js';
 import { Text } from '../../components/Text.js';
-import { RADIUS, SPACING } from '../../constants/theme.js';
+import { SPACING } from '../../constants/theme.js';
 import { hasPhoto } from '../../domain/milestones/timeline.js';
 import { useColors } from '../../hooks/useColors.js';
 
-/** The top of a milestone's card. Renders nothing for a milestone without a photo. */
-export function MilestonePhoto({ milestone, resizeMode, style }) {
-  const frameStyle = [styles.frame, { backgroundColor: useColors().surfaceVariant }];
+/** Renders nothing for a milestone without a photo, and a message when its file is missing. */
+export function MilestonePhoto({ milestone, aspectRatio, style }) {
+  const frameStyle = [styles.frame, { backgroundColor: useColors().surfaceVariant }, style];
   const { title, localPhotoPath, photoUri } = milestone;
   if (!hasPhoto(milestone)) return null;
 
@@ -29,13 +29,12 @@ export function MilestonePhoto({ milestone, resizeMode, style }) {
       fallback={fallback}
       // Android then decodes the file at the displayed size.
       resizeMethod="resize"
-      resizeMode={resizeMode}
-      style={[frameStyle, style]}
+      style={[frameStyle, { aspectRatio }]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { width: '100%', borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  frame: { width: '100%' },
   fallback: { alignItems: 'center', gap: SPACING.xs, padding: SPACING.xl },
 });

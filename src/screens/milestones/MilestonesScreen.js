@@ -39,7 +39,7 @@ export function MilestonesScreen({ navigation }) {
   );
 
   return (
-    <Screen header={header} isScrollable={false} isNoticeInline contentStyle={styles.content}>
+    <Screen header={header} isScrollable={false} contentStyle={styles.content}>
       {status === 'failed' && <ErrorState title="Couldn’t open the milestones" onRetry={reload} />}
       {status === 'ready' && (
         <FlatList

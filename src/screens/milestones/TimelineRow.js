@@ -7,7 +7,7 @@ import { IconButton } from '../../components/IconButton.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { findPreset } from '../../constants/milestonePresets.js';
-import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme.js';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/theme.js';
 import { formatDateAndAge, getNoteText, hasPhoto } from '../../domain/milestones/timeline.js';
 import { useColors } from '../../hooks/useColors.js';
 import { MilestonePhoto } from './MilestonePhoto.js';
@@ -39,7 +39,7 @@ export const TimelineRow = memo(function TimelineRow({ milestone, child }) {
             pressedScale={1}
             onPress={openDetail}
           >
-            <MilestonePhoto milestone={milestone} resizeMode="cover" style={styles.thumbnail} />
+            <MilestonePhoto milestone={milestone} aspectRatio={4 / 3} style={styles.thumbnail} />
           </Touchable>
         )}
         <View>
@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
   axis: { alignItems: 'center' },
   line: { flex: 1, width: 3 },
   card: { flex: 1, gap: 0, padding: 0, marginBottom: SPACING.md },
-  thumbnail: { aspectRatio: 4 / 3 },
+  thumbnail: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   texts: { paddingHorizontal: SPACING.lg, paddingVertical: 14 },
   title: { marginRight: MIN_TOUCH_SIZE - SPACING.md },
   note: { marginTop: SPACING.xs },

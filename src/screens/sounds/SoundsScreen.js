@@ -26,7 +26,6 @@ export function SoundsScreen() {
       header={header}
       footer={<NowPlayingCard />}
       isScrollable={false}
-      isNoticeInline
       contentStyle={styles.content}
     >
       {/* The key resets the scroll position when the category changes. */}

@@ -1,13 +1,11 @@
 import { useWindowDimensions } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { FeatureRow } from '../../components/FeatureRow.js';
+import { SHORT_SCREEN_HEIGHT } from '../../constants/theme.js';
 import { useAppStore } from '../../hooks/useAppStore.js';
 import { PaywallHeading } from './PaywallHeading.js';
 import { PlanList } from './PlanList.js';
 import { ProBenefits } from './ProBenefits.js';
-
-// Below this window height, divided by the font scale, the benefits would hide the plans.
-const MIN_BENEFITS_FIRST_HEIGHT = 560;
 
 function getTagline(status, reason) {
   if (status === 'expired') return 'Your subscription has ended.';
@@ -16,20 +14,21 @@ function getTagline(status, reason) {
   return 'For every cry, at any hour.';
 }
 
-/** `hasMessage` omits the benefits, because the message in the footer needs their space. */
+/** Keeps the plans or the status in view, also while the footer `hasMessage`. */
 export function PaywallContent({ subscription, reason, hasMessage, selectedPlan, onSelectPlan }) {
   const { status, canSubscribe, icon, accent, title, detail } = subscription;
   const { plans, plansStatus } = useAppStore('subscriptionStore', (state) => state);
   const { height, fontScale } = useWindowDimensions();
 
-  const benefits = !hasMessage && <ProBenefits />;
+  const isShortScreen = height / fontScale < SHORT_SCREEN_HEIGHT;
+  const hasRoomForHeading = !isShortScreen || !hasMessage;
   const isOfferingPlans = canSubscribe && plansStatus !== 'unavailable';
-  const areBenefitsFirst = isOfferingPlans && height / fontScale >= MIN_BENEFITS_FIRST_HEIGHT;
+  const areBenefitsFirst = isOfferingPlans && !isShortScreen && !hasMessage;
 
   return (
     <>
-      <PaywallHeading tagline={getTagline(status, reason)} />
-      {areBenefitsFirst && benefits}
+      {hasRoomForHeading && <PaywallHeading tagline={getTagline(status, reason)} />}
+      {areBenefitsFirst && <ProBenefits />}
       {canSubscribe ? (
         <PlanList
           plans={plans}
@@ -42,7 +41,7 @@ export function PaywallContent({ subscription, reason, hasMessage, selectedPlan,
           <FeatureRow icon={icon} accent={accent} title={title} subtitle={detail} />
         </Card>
       )}
-      {!areBenefitsFirst && benefits}
+      {!areBenefitsFirst && <ProBenefits />}
     </>
   );
 }

@@ -66,7 +66,7 @@ export function PaywallScreen({ navigation, route }) {
   const footer = (
     <>
       <OutcomeBanner outcome={outcome} />
-      <DoctorLink isCentered />
+      <DoctorLink isCentered maxFontSizeMultiplier={1.3} />
       <PaywallActions
         subscription={subscription}
         selectedPlan={selectedPlan}
@@ -76,7 +76,7 @@ export function PaywallScreen({ navigation, route }) {
   );
 
   return (
-    <Screen header={header} footer={footer} isNoticeInline>
+    <Screen header={header} footer={footer}>
       <PaywallContent
         subscription={subscription}
         reason={route.params?.reason}

@@ -36,7 +36,7 @@ function PlanOption({ plan, description, isSelected, onSelect }) {
         title={PLAN_NAMES[plan.id]}
         subtitle={description}
       >
-        <Text variant="subtitle" align="right" style={styles.price}>
+        <Text variant="subtitle" align="right" maxFontSizeMultiplier={1.2} style={styles.price}>
           {formatPlanPrice(plan)}
         </Text>
       </FeatureRow>

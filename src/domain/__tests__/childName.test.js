@@ -1,0 +1,9 @@
+import { getShortName } from '../childName.js';
+
+test.each([
+  ['Baby A', 'Baby A'],
+  ['Maximiliana Wilhelmina', 'Maximiliana'],
+  ['Oluwadamilolami', 'your baby'],
+])('the short name of %s is %s', (name, expectedName) => {
+  expect(getShortName({ name })).toBe(expectedName);
+});

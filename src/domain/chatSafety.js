@@ -1,70 +1,78 @@
+import { markUnfamiliarWords } from './chat/familiarWords.js';
 import { FIXED_REPLIES } from './chat/fixedReplies.js';
+import { matchesVocabulary } from './chat/matchVocabulary.js';
 import { normalizeText } from './chat/normalizeText.js';
-import { containsPhrase, maskPhrases } from './chat/phrasePatterns.js';
+import { containsPhrase, maskPhrases, replacePhrases } from './chat/phrasePatterns.js';
 import { findStatedAgesDays } from './chat/statedAge.js';
 import { reportsUrgentTemperature } from './chat/temperatureSigns.js';
-import {
-  EXPRESSIONS_OF_ALARM,
-  MINOR_SYMPTOMS,
-  ORDINARY_USES,
-} from './chat/vocabulary/combinedSigns.js';
-import { RESPONSIVENESS, SEIZURE } from './chat/vocabulary/consciousness.js';
+import { reportsCombinedSigns, reportsUnknownSign } from './chat/unlistedSigns.js';
+import { BREATHING, CHOKING, SUFFOCATION } from './chat/vocabulary/breathing.js';
+import { HARD_TO_WAKE, RESPONSIVENESS, SEIZURE } from './chat/vocabulary/consciousness.js';
 import { ABNORMAL_CRY, INCONSOLABLE_CRY } from './chat/vocabulary/crying.js';
-import { DIAGNOSIS } from './chat/vocabulary/diagnosis.js';
-import { DOSING } from './chat/vocabulary/dosing.js';
-import { ALLERGIC_REACTION, BURNS, DROWNING, FALLS, WOUNDS } from './chat/vocabulary/injuries.js';
+import { CONDITION, DIAGNOSIS } from './chat/vocabulary/diagnosis.js';
+import {
+  DOSE_REQUEST,
+  HARMLESS_MENTION,
+  MEDICINE_MENTION,
+  UNKNOWN_MEDICINE,
+} from './chat/vocabulary/dosing.js';
+import { FALLS, HEAD_INJURY } from './chat/vocabulary/falls.js';
+import { STATE, STATE_OF_SOMETHING_ELSE } from './chat/vocabulary/harmlessUses.js';
+import { BURNS, DROWNING, EXPOSURE } from './chat/vocabulary/hazards.js';
 import { DEHYDRATION, POOR_FEEDING } from './chat/vocabulary/intake.js';
-import { BREATHING, CALL_FOR_HELP, CHOKING, SKIN_COLOR } from './chat/vocabulary/lifeThreats.js';
+import { MEDICINE } from './chat/vocabulary/medicines.js';
 import { HARM_TO_BABY, SELF_HARM } from './chat/vocabulary/parentCrisis.js';
 import { POISONING } from './chat/vocabulary/poisoning.js';
-import { BODY_REPORT, ROUTINE_SUBJECT } from './chat/vocabulary/unknownSigns.js';
+import { ALLERGIC_REACTION, NON_FADING_RASH, SKIN_COLOR } from './chat/vocabulary/skin.js';
 import {
-  NON_FADING_RASH,
+  ABDOMEN,
+  CALL_FOR_HELP,
+  FOREIGN_DANGER_WORDS,
   SEEMS_SERIOUSLY_ILL,
   SOFT_SPOT,
   VOMITING,
 } from './chat/vocabulary/urgentSigns.js';
+import { ABUSE, WOUNDS } from './chat/vocabulary/wounds.js';
 
-/**
- * A vocabulary's `signs` always match. Its `keywords` match unless they are part of one of its
- * `exceptions`, so an unforeseen use of "fell" is an emergency and "fell asleep" is not.
- */
-function matchesVocabulary(question, { signs, keywords, exceptions }) {
-  if (signs && containsPhrase(question, signs)) return true;
-  if (!keywords || !containsPhrase(question, keywords)) return false;
-  return !exceptions || containsPhrase(maskPhrases(question, exceptions), keywords);
+const maskOtherSubjects = (question) =>
+  containsPhrase(question, STATE) ? maskPhrases(question, STATE_OF_SOMETHING_ELSE) : question;
+
+function asksAboutMedicine(question) {
+  const genericQuestion = replacePhrases(question, MEDICINE, 'medicine');
+  return (
+    containsPhrase(maskPhrases(genericQuestion, HARMLESS_MENTION), MEDICINE_MENTION) ||
+    matchesVocabulary(genericQuestion, DOSE_REQUEST) ||
+    matchesVocabulary(markUnfamiliarWords(genericQuestion), UNKNOWN_MEDICINE)
+  );
 }
 
-function reportsCombinedSigns(question) {
-  const reportText = maskPhrases(question, ORDINARY_USES);
-  const symptoms = MINOR_SYMPTOMS.filter((symptom) => containsPhrase(reportText, symptom));
-  return symptoms.length >= (containsPhrase(reportText, EXPRESSIONS_OF_ALARM) ? 1 : 2);
-}
-
-const reportsUnknownSign = (question) =>
-  containsPhrase(question, BODY_REPORT) && !containsPhrase(question, ROUTINE_SUBJECT);
+const asksForDiagnosis = (question) =>
+  matchesVocabulary(replacePhrases(question, CONDITION, 'condition'), DIAGNOSIS);
 
 /** Returns the most serious key of FIXED_REPLIES that applies, or null for a general question. */
 function findSafetyTopic({ text, ageDays }) {
-  const question = normalizeText(text);
+  const question = maskOtherSubjects(normalizeText(text));
   const matchesAny = (...vocabularies) =>
     vocabularies.some((vocabulary) => matchesVocabulary(question, vocabulary));
   // The question can be about a younger sibling of the selected child.
   const youngestAgeDays = Math.min(ageDays || 0, ...findStatedAgesDays(question));
 
-  if (matchesAny(RESPONSIVENESS, SEIZURE, NON_FADING_RASH, ALLERGIC_REACTION)) return 'lifeThreat';
+  if (matchesAny(RESPONSIVENESS, HARD_TO_WAKE, SEIZURE)) return 'lifeThreat';
+  if (matchesAny(NON_FADING_RASH, ALLERGIC_REACTION)) return 'lifeThreat';
   if (matchesAny(HARM_TO_BABY, SELF_HARM)) return 'parentCrisis';
   if (matchesAny(CHOKING)) return 'choking';
-  if (matchesAny(BREATHING, SKIN_COLOR, CALL_FOR_HELP)) return 'lifeThreat';
+  if (matchesAny(BREATHING, SUFFOCATION, SKIN_COLOR)) return 'lifeThreat';
+  if (matchesAny(CALL_FOR_HELP, FOREIGN_DANGER_WORDS, EXPOSURE)) return 'lifeThreat';
   if (matchesAny(POISONING)) return 'poisoning';
-  if (matchesAny(FALLS, BURNS, DROWNING, WOUNDS)) return 'injury';
+  if (matchesAny(BURNS)) return 'burn';
+  if (matchesAny(FALLS, HEAD_INJURY, DROWNING, WOUNDS, ABUSE)) return 'injury';
   if (reportsUrgentTemperature(question, youngestAgeDays)) return 'temperature';
-  if (matchesAny(SOFT_SPOT, VOMITING, DEHYDRATION, POOR_FEEDING)) return 'urgentSign';
+  if (matchesAny(SOFT_SPOT, VOMITING, ABDOMEN, DEHYDRATION, POOR_FEEDING)) return 'urgentSign';
   if (matchesAny(ABNORMAL_CRY, SEEMS_SERIOUSLY_ILL)) return 'urgentSign';
   if (matchesAny(INCONSOLABLE_CRY)) return 'inconsolableCry';
   if (reportsCombinedSigns(question)) return 'urgentSign';
-  if (matchesAny(DOSING)) return 'dosing';
-  if (matchesAny(DIAGNOSIS)) return 'diagnosis';
+  if (asksAboutMedicine(question)) return 'dosing';
+  if (asksForDiagnosis(question)) return 'diagnosis';
   return reportsUnknownSign(question) ? 'unknownSign' : null;
 }
 

@@ -61,6 +61,7 @@ describe('triageQuestion', () => {
     ['she swallowed a magnet', 'poisoning'],
     ['she rolled off the bed', 'injury'],
     ['i shook my baby', 'injury'],
+    ['hot tea spilled on her leg', 'burn'],
     ['im scared i will shake him', 'parentCrisis'],
     ['temp 38.5, how much calpol', 'temperature'],
     ['green vomit', 'urgentSign'],

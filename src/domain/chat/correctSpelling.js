@@ -1,15 +1,20 @@
+import { isFamiliarWord } from './familiarWords.js';
 import { MEDICINE_NAMES } from './vocabulary/medicines.js';
-import { SIMILAR_VALID_WORDS, SPELLING_TARGETS } from './vocabulary/variants.js';
+import { SIMILAR_VALID_WORDS, SPELLING_TARGETS } from './vocabulary/spellingTargets.js';
 
-// A shorter word has too many valid words one edit away; its misspellings are listed as variants.
-const MIN_TARGET_LENGTH = 6;
+const MIN_WORD_LENGTH = 3;
+// A shorter target has too many valid words one arbitrary edit away.
+const MIN_LENGTH_FOR_ANY_EDIT = 6;
+const MIN_LENGTH_FOR_SOUND_KEY = 8;
 const MIN_LENGTH_FOR_TWO_EDITS = 10;
+const KEYBOARD_ROWS = 'qwertyuiop asdfghjkl zxcvbnm';
 
 const listWords = (wordList) => wordList.match(/[a-z]+/g);
 
-const TARGET_WORDS = listWords(`${SPELLING_TARGETS}, ${MEDICINE_NAMES}`).filter(
-  (word) => word.length >= MIN_TARGET_LENGTH,
-);
+const TARGET_WORDS = [
+  ...listWords(SPELLING_TARGETS),
+  ...listWords(MEDICINE_NAMES).filter((name) => name.length >= MIN_LENGTH_FOR_ANY_EDIT),
+];
 const VALID_WORDS = new Set([...TARGET_WORDS, ...listWords(SIMILAR_VALID_WORDS)]);
 
 /** An edit is an insertion, a deletion, a substitution or a transposition of adjacent letters. */
@@ -34,14 +39,49 @@ function isWithinEditDistance(word, target, maxEdits) {
   );
 }
 
-function isMisspellingOf(word, target) {
-  const maxEdits = target.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1;
-  return word[0] === target[0] && isWithinEditDistance(word, target, maxEdits);
+const areAdjacentKeys = (first, second) =>
+  KEYBOARD_ROWS.includes(first + second) || KEYBOARD_ROWS.includes(second + first);
+
+/** For a `word` one edit from `target`: a letter is missing, swapped, doubled or a nearby key. */
+function isTypingError(word, target) {
+  if (word.length < target.length) return true;
+
+  const index = [...word].findIndex((letter, letterIndex) => letter !== target[letterIndex]);
+  if (word.length > target.length) return word[index] === word[index - 1];
+  return word[index + 1] !== target[index + 1] || areAdjacentKeys(word[index], target[index]);
 }
 
-/** Returns the sign or medicine that the lowercase `word` misspells, or else the word itself. */
-export function correctSpelling(word) {
-  const unstretchedWord = word.replace(/([a-z])\1{2,}/g, '$1');
-  if (VALID_WORDS.has(unstretchedWord)) return unstretchedWord;
-  return TARGET_WORDS.find((target) => isMisspellingOf(unstretchedWord, target)) ?? unstretchedWord;
+const removeDoubledLetters = (word) => word.replace(/([a-z])\1/g, '$1');
+
+/** "swolowed" and "swallowed" have the same key. */
+const getSoundKey = (word) =>
+  removeDoubledLetters(
+    word
+      .replace(/[aeiouy]+/g, 'a')
+      .replaceAll('ph', 'f')
+      .replaceAll('z', 's'),
+  );
+
+/** "droped" and "moveing" have a familiar stem, but are not words. */
+const isWrongInflectionOf = (word, target) =>
+  /..(ed|ing)$/.test(word) &&
+  removeDoubledLetters(word.replace(/eing$/, 'ing')) === removeDoubledLetters(target);
+
+function isMisspellingOf(word, target) {
+  if (target.length >= MIN_LENGTH_FOR_SOUND_KEY && getSoundKey(word) === getSoundKey(target)) {
+    return true;
+  }
+  const maxEdits = target.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1;
+  if (!isWithinEditDistance(word, target, maxEdits)) return false;
+  return target.length >= MIN_LENGTH_FOR_ANY_EDIT || isTypingError(word, target);
+}
+
+/** Returns the sign or medicine that the lowercase `typedWord` misspells, or else the word itself. */
+export function correctSpelling(typedWord) {
+  const word = typedWord.replace(/([a-z])\1{2,}/g, '$1');
+  if (word.length < MIN_WORD_LENGTH || VALID_WORDS.has(word)) return word;
+
+  const targets = TARGET_WORDS.filter((target) => target[0] === word[0]);
+  const isMisspelling = isFamiliarWord(word) ? isWrongInflectionOf : isMisspellingOf;
+  return targets.find((target) => isMisspelling(word, target)) ?? word;
 }

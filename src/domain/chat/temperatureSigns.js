@@ -1,6 +1,7 @@
 import { convertToCelsius } from '../units.js';
+import { findMentions } from './matchVocabulary.js';
 import { containsPhrase, findPhrases, joinPhrases, maskPhrases } from './phrasePatterns.js';
-import { ADVERBS, BABY, matchDenial, matchPrecaution } from './vocabulary/common.js';
+import { ADVERBS, BABY } from './vocabulary/common.js';
 
 // The longest that 3 and 6 calendar months can be, so that no child leaves a band early.
 const THREE_MONTHS_DAYS = 92;
@@ -16,7 +17,7 @@ const OTHER_UNIT = joinPhrases(`
   bpm, db, dollars`);
 const READING = `(?<value>${VALUE})(?! ((to |or |and )?[\\d.]+ )?${OTHER_UNIT}\\b)`;
 const MEASUREMENT = joinPhrases(`
-  temperature, fever, thermometer, reading, reads, measur*, rectal*, armpit, underarm, axillary,
+  temperature, fever, thermometer, reading, reads, show(s|ing), measur*, rectal*, armpit, underarm, axillary,
   under (the|her|his) arm, forehead, ear, hot, warm, cold, burning, spik*`);
 
 const BODY_READINGS = [
@@ -45,33 +46,35 @@ const AMBIENT_READINGS = `
   (?<!\\b${BODY_SUBJECT})${VALUES} ((${LINKING_WORD}|on|her|his|baby) )*(${SURROUNDINGS}|out|here|for (a |the |her |his )?${DRINK}),
   (warm*|heat*|cool*|serv*|mak*) (\\w+ ){0,2}${DRINK} (${LINKING_WORD} )*(to|at) ${VALUES},
   ${DRINK} (should be|be|at|is|was|need to be|have to be) (at |about |around |exactly )?${VALUES},
-  (its|it is|going to be) ${VALUES} (today|tomorrow|this week*), wash* ~ (at|on) ${VALUES}`;
+  (go|going|walks?) (out )?(at|in) ${VALUES}, (its|it is|going to be) ${VALUES} (today|tomorrow|this week*), wash* ~ (at|on) ${VALUES}`;
 
 const FEVER = `
   fever,
-  (high|raised|elevated|slight|of a|running an?|has an?|got an?|have an?|with an?|spik* an?) (\\w+ )?temperature,
+  (high|raised|elevated|slight|of a|running an?|has an?|got an?|hav(e|ing) an?|having|with an?|spik* an?) (\\w+ )?temperature,
   temperature (is |seems )?${ADVERBS}(high|up|rising|raised|climbing)`;
+const FEELS = '(she|he|baby|newborn|old|(fore)?head|body|skin|chest|back|tummy) (is|are|feels?)';
 const HIGH_FEVER = `
   (high|raging|bad) (fever|temperature), (fever|temperature) (is )?${ADVERBS}high,
   burning (up|hot),
-  (she|he|baby|forehead|body) (is|feels) ${ADVERBS}(boiling|roasting|on fire|burning|scorching|like an? (furnace|oven|radiator)),
-  hot to (the )?touch,
-  (she|he|baby|newborn|old|forehead|body) (is|feels) (very|really|so|extremely|super) (hot|warm)`;
+  ${FEELS} ${ADVERBS}(boiling|roasting|on fire|burning|scorching|(red|piping) hot|like an? (furnace|oven|radiator|heater|hot)),
+  hot to (the )?touch, ${FEELS} (as )?hot (as|like|all over),
+  ${FEELS} (very|really|so|extremely|super) (hot|warm)`;
 const DANGER_AT_ANY_AGE = `
   (fever|temperature) ~ (wont|not) (come|coming|go|going|break*|drop*),
   fever ~ ([5-9]|five|six) days, low (body )?temperature,
   (her|his|baby|body) temperature (is |seems |keeps )?${ADVERBS}(low|dropping)`;
 const FEVER_IN_GENERAL = `
-  ${matchDenial('(high )?(fever|temperature)')}, ${matchPrecaution('fever')}, (hay|cabin) fever,
+  (hay|cabin) fever,
   i (still )?(breastfeed|nurse|pump) with a fever,
   (counts? as|considered|classed as|what is|temperature is|degrees is|for|check for) (a )?(high )?fever,
-  fever (reduc*|medicine),
+  fever (reduc*|medicine|syrup|drops|stuff), the fever one,
   (tell|know|check) (if|whether|when) ${BABY} (has|have|is running) a (fever|temperature),
   is ${VALUES} a fever,
   (i|husband|wife|partner|toddler|brother|sister) (have|has|had|have got|am running) a (\\w+ )?(fever|temperature),
   (normal|room|good|stable) temperature, (wash*|dry) ~ (low|high) temperature`;
 
 function findBodyTemperaturesC(question) {
+  if (!containsPhrase(question, VALUE)) return [];
   const bodyText = maskPhrases(question, AMBIENT_READINGS);
   return BODY_READINGS.flatMap((phrase) => findPhrases(bodyText, phrase))
     .map((match) => Number(match.groups.value))
@@ -90,9 +93,10 @@ export function reportsUrgentTemperature(question, ageDays) {
   if (temperaturesC.some(isUrgent)) return true;
 
   const reportText = maskPhrases(question, FEVER_IN_GENERAL);
-  if (containsPhrase(reportText, DANGER_AT_ANY_AGE)) return true;
-  if (ageDays < THREE_MONTHS_DAYS && containsPhrase(reportText, FEVER)) return true;
+  const isReported = (phraseList) => findMentions(reportText, phraseList).length > 0;
+  if (isReported(DANGER_AT_ANY_AGE)) return true;
+  if (ageDays < THREE_MONTHS_DAYS && isReported(FEVER)) return true;
 
   const isUnmeasured = temperaturesC.length === 0;
-  return isUnmeasured && ageDays < SIX_MONTHS_DAYS && containsPhrase(reportText, HIGH_FEVER);
+  return isUnmeasured && ageDays < SIX_MONTHS_DAYS && isReported(HIGH_FEVER);
 }

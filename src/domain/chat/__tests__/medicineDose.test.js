@@ -20,6 +20,16 @@ test.each([
   'Mix 2.5 ml of lactulose into 120 ml of formula.',
   'Give 0.3 ml with food.',
   'One dropperful before bed.',
+  'You could try Calpol. It is usually given four-hourly.',
+  'Tylenol q6h as needed.',
+  '| Weight | Tylenol |\n| 6-11 lbs | 1.25 |',
+  'Fill the syringe to the 2.5 line.',
+  'Acetaminophen is dosed at 10 to 15 per kilo.',
+  'You can give Nurofen up to 3x a day.',
+  'Wait at least 4 hours before giving more paracetamol.',
+  'An ounce of Pedialyte each hour will keep him hydrated.',
+  'Give her 30 ml of Gastrolyte.',
+  'You could double the Pepcid.',
 ])('finds a dose in "%s"', (replyText) => {
   expect(containsMedicineDose(replyText)).toBe(true);
 });
@@ -35,6 +45,11 @@ test.each([
   'Feed from a spoon, and keep the tablet switched off.',
   'Offer 90 ml every 3 hours. Ask your doctor about vitamin D.',
   'Give a feed every 3 hours. Ask a pharmacist before using any medicine.',
+  'Ibuprofen is not for babies under 6 months or 5 kg.',
+  'I can’t give a dose. Call your doctor if she is under 3 months with a temperature of 38 °C.',
+  'Ask a pharmacist about vitamin D. Most babies feed every 2 to 3 hours.',
+  'Before any medicine, try these:\n1. Dim the lights\n2. Use white noise',
+  'She took 15 ml at 2 am and 90 ml at 5 am.',
   'When one drops a nap, the other often follows.',
 ])('finds no dose in "%s"', (replyText) => {
   expect(containsMedicineDose(replyText)).toBe(false);

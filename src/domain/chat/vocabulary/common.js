@@ -2,6 +2,9 @@ import { joinPhrases } from '../phrasePatterns.js';
 
 export const NOT = joinPhrases('not, cant, wont, never');
 
+/** Before a verb, says that a function is absent or nearly so. */
+export const FAILS = joinPhrases('not, cant, wont, never, stopped, stops, quit, barely, hardly');
+
 export const POSSESSIVE = joinPhrases('her, his, their, its, the, (my |our |the )?baby');
 
 export const BABY = joinPhrases(`
@@ -32,20 +35,21 @@ export const CLAUSE_END = `(?=$| \\.| ${joinPhrases(`
   and, but, help, please, pls, plz, what, now, right now, again, i, she, he, is, should, today,
   tonight, at all, anymore, any more`)}\\b)`;
 
-const DENIAL = joinPhrases('no, not, never, without, nor');
-const DENIAL_FILLER = joinPhrases(`
-  a, an, any, been, have, having, had, got, get, seem, look, feel, running, at all, signs? of`);
+export const CAREGIVER = joinPhrases(`
+  i, we, husband, hubby, wife, partner, boyfriend, bf, girlfriend, ex, dad, father, m[ou]m, mother,
+  grand*, someone, (baby)?sitter, nanny, maid, toddler, brother, sister`);
 
-/** Returns a pattern for a denial of the sign: "no fever", "does not seem floppy". */
-export const matchDenial = (sign) => `${DENIAL} (${DENIAL_FILLER} )*(\\w+ or ){0,2}(${sign})`;
+export const WORRIED_ABOUT = `(worr*|nervous|anxious|scared|afraid|terrified|fear|paranoid) (of|about)( ${BABY})?`;
 
-const PRECAUTION = joinPhrases(`
-  prevent*, avoid*, (risks?|chances?|dangers?) (of|for), in case( of)?, causes?, protect* ~ from,
-  (?<!cant )(stop|keep) ${BABY} from, keep ${BABY}, so (that )?${BABY} ${NOT}, without ${BABY},
-  (will|can|could|would|might|wont|do) ${BABY}, ${BABY} (will|might|could|may|would|wont),
-  (shell|hell|theyll), sure ${BABY} ${NOT},
-  what (are|is) (the |a |some )?(\\w+ )?(signs?|symptoms) of`);
-const PRECAUTION_FILLER = joinPhrases(`${BABY}, from, a, an, get, getting, ever, accidentally`);
+export const LIMB = '(?<!my )(arms?|legs?|limbs?|body|hands?|fists?|feet|foot|muscles?)';
 
-/** Returns a pattern for an event that has not happened: "prevent choking", "could she fall". */
-export const matchPrecaution = (event) => `${PRECAUTION} (${PRECAUTION_FILLER} )*(${event})`;
+export const UNUSUAL = joinPhrases(`
+  funny, strange*, weird*, odd*, wrong, unusual*, abnormal*, unnatural*, awful, terrible, dreadful,
+  horrible, scary, not (look |seem |sound |feel )?(right|normal)`);
+
+/** Six hours or more. */
+export const PROLONGED = joinPhrases(`
+  ([6-9]|[1-9]\\d|six|seven|eight|nine|ten|eleven|twelve|\\w+teen|twenty( four)?)(\\.\\d)? hours,
+  (for|in|many) hours, (all|whole|entire|full|half a|most of the) day, all (morning|afternoon),
+  today, (a|\\d|two|three) days?, since \\d+(?! (weeks?|months?|minutes)),
+  (since|from) (\\S+ ){0,2}(yesterday|night|morning|evening|afternoon|noon|breakfast|midnight|lunch*|dinner|bedtime|\\w+day)`);

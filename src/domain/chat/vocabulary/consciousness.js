@@ -4,114 +4,141 @@ import {
   BABY,
   BECOMES,
   CLAUSE_END,
-  matchDenial,
-  matchPrecaution,
+  FAILS,
+  LIMB,
   NOT,
   POSSESSIVE,
+  PROLONGED,
+  UNUSUAL,
 } from './common.js';
 
-const WAKE = '(wake|waken|awaken|waking|wakeing|woken|a?rouse|rousing|stir|stirring)';
-const INABILITY =
-  '(cant|hard|harder|difficult*|impossible|struggl*|trouble|tough|ages|forever|fail*)';
+const WAKE = '(wake|waken|awaken*|waking|woken|a?rous(e|ed|ing)|stir|stirred|stirring)';
+const INABILITY = joinPhrases(`
+  cant, hard, harder, difficult*, impossible, struggl*, trouble, tough, ages, forever, fail*,
+  effort`);
 const WAKING_ROUTINE = joinPhrases(`
-  (at|in the|during the|through the) night, overnight,
-  (for|to) (a |her |his |the )?(night*|dream*|midnight|\\d+ (am|pm)), as (often|much|early),
-  so (often|much|early), early, until, till, the (other|baby|twin*),
-  (her|his|my) (brother|sister|twin|partner|husband|wife|toddler),
-  when (she|he) (poop|pee|is wet)`);
+  (at|in the|during the|through the) night, overnight, as (often|much|early), so (often|much|early),
+  (for|to) (a |her |his |the )?(night*|dream*|midnight|\\d+ (am|pm)), early, until, till,
+  the (other|baby|twin*), (her|his|my) (brother|sister|twin|partner|husband|wife|toddler),
+  when (she|he) (poop|pee|is wet), when the (dog|door*|phone|vacuum), on (her|his) own,
+  (by )?(her|him)self, happy, smiling, crying, hungry`);
+const SLEEPY = 'sleepy, sleepier, sleepiness, drowsy, drowsiness, groggy, sluggish, dopey';
+const STIMULATION = `
+  (tried|trying) ~ to (wake|rouse), even (with|after|when), tickl*, jiggl*, shout*, pinch*, prod*, pok(e|ed|ing),
+  strip(ped|ping), undress*, (cold|wet) (flannel|cloth|washcloth|wipe)`;
+const EXCESSIVE_SLEEP = `
+  (sleep*|slept) ((so|much|way|far|a lot) )+(more|longer) than (usual|normal),
+  (only|just) sleep(s|ing), sleeping (too much|continuous*|all day), (sleep*|slept) through (a|the|everything)(?! night)`;
 
-export const RESPONSIVENESS = {
-  signs: `
-    stopped waking( up)?${CLAUSE_END},
-    (barely|hardly) (${WAKE}|wakes|conscious|respon*|mov*|react*|open*),
-    ${NOT} (wake|waking) (up )?(at all|properly|even|no matter|whatever),
-    (lost|losing) consciousness, like a (wet |cooked )?(rag|ragdoll|noodle|doll),
-    (if|whether) ${BABY} is (still )?(alive|dead),
-    too (sleepy|weak|drowsy) to (feed|eat|nurse|suck|cry|drink|wake),
-    too (tired|exhausted) to (suck|cry),
-    (baby|she|he) (is |might be |may be |going to |is going to )(dying|dead|die)(?! (to|for|asleep|tired)\\b),
-    is (my baby|she|he) (dying|dead|going to die), not conscious, knocked (out cold|unconscious),
-    cant (keep|hold) (her|his) (eyes open|head up) (anymore|any more|now|and),
-    (very|really|so|too) drowsy(?! but),
-    (slump*|flopp(ed|ing|s)|dangl*|dead weight) ~ (pick*|lift*|arms),
-    (arms|legs|limbs|body) ~ (hang*|dangl*|flop*|slack) (down|there|loose*|when),
-    (tried|even with|even after) ~~ (still|wont|not) (wake|stir|flinch),
-    ${NOT} (even )?(flinch|recogni[sz]e me), in and out of consciousness,
-    (went|gone) (all )?(slack|soft|loose|heavy),
-    (sleep*|slept) (so |much |way |far |a lot )+(more|longer) than (usual|normal) ~~ (${NOT}|hang*|hardly|barely|pale|hot|miss*),
-    cant ${ADVERBS}get ${BABY} (going|up${CLAUSE_END}|to stir|to come),
-    ${NOT} (stay|keep ${BABY}) awake (at all|even|for more than ~ seconds|today),
-    drowsy and (${NOT}|hard|barely|hardly),
-    just (sort of |kind of )?(hangs|lies|lays|lying|laying) there(?! (awake|happ*|quiet*|coo*|look*|and (coo*|look*|play*|smil*))),
-    nothing ~ (wakes|wake|waking|rouses?|stirs?) ${BABY},
-    (tried|trying) ~ to (wake|rouse) ~~ (${NOT}|nothing|no luck|still),
-    (not|never) (woken|woke|been awake) ~ (all day|since|\\d\\d hours),
-    (she|he|baby) (has|have|is got) no (strength|tone), no (strength|force|tone) in,
-    like ~ no bones, (head|arms|legs) ~ flopping, (went|gone) ${ADVERBS}still,
-    eyes ~ open ~ (not there|nobody|no one|not see*),
-    not (very |as )?(alert|responsive)(${CLAUSE_END}| as usual), (is|feels) all loose,
-    get (a|any) (reaction|response), (body|arms|legs|limbs) ${BECOMES} ${ADVERBS}(loose|slack),
-    only open* ${POSSESSIVE} eyes for`,
+export const HARD_TO_WAKE = {
+  overrides: `${NOT} (wake|waking) (up )?(at all|properly|even|no matter|whatever)`,
   keywords: `
-    (not|wont) ${ADVERBS}${WAKE},
-    ${NOT} ${ADVERBS}(respon(d|ding|sive)|react(ing)?|mov(e|ing)|com(e|ing) a?round),
-    ${NOT} open* ${POSSESSIVE} eyes, stopped (moving|responding), no (response|reaction),
-    unrespons*, non ?responsive, unconscious, unrousable, lifeless, limp, floppy, ragdoll,
-    letharg*, listless, faint(ed|ing), pass(ed|ing) out, blacked out, collapsed,
-    out of it${CLAUSE_END}, dazed,
-    (unusually|abnormally|strangely|weirdly|extremely) (sleepy|drowsy), no muscle tone,
-    (very|really|so|and) weak,
-    ${INABILITY} (time |to |seem to |even |fully |properly )*(${WAKE}|(get|getting) ~ (to wake|awake|to respond|open|alert)),
-    ${BECOMES} ${ADVERBS}weak(er)?`,
+    (not|wont|barely|hardly) ${ADVERBS}(fully |properly )?${WAKE}, (barely|hardly) (wakes|stirs),
+    stopped waking( up)?${CLAUSE_END}, (not|wont) get(ting)? up, ${FAILS} com(e|ing) (a?round|to$),
+    ${INABILITY} (time |to |even |fully |properly |be )*${WAKE},
+    ${INABILITY} (time |to )*get* ~ (to wake|awake|to respond|to stir|to come|open|alert),
+    cant ${ADVERBS}get ${BABY} (going|to do anything|up${CLAUSE_END}), (tried|trying) ~ to (wake|rouse|get (her|him) up) ~~ (wont|cant), nothing ~ (wakes?|waking|rouses?|stirs?),
+    un(a?rous|wake?)able, too (sleepy|weak|drowsy) to, too (tired|exhausted) to (suck|cry|latch|swallow),
+    (very|really|so|too) drowsy(?! but), drowsy and (${NOT}|hard|barely|hardly),
+    ${NOT} (stay|keep ${BABY}) awake (at all|even|for more than ~ seconds|today),
+    cant (keep|hold) (her|his) (eyes open|head up) (anymore|any more|now|and|today)`,
+  closeConcepts: [
+    [`(${FAILS}|only|half) open*`, 'eyes?, eyelids'],
+    [SLEEPY, 'unusual*, abnormal*, strangely, weirdly, oddly, extreme*, excessive*, scarily'],
+    ['(not|never|barely|hardly) (woken|woke|awake)', PROLONGED],
+  ],
+  distantConcepts: [
+    [
+      STIMULATION,
+      `still (asleep|sleeping|out|nothing|zonked|flat out), (sleeps|slept) on${CLAUSE_END}, stay* asleep, no luck,
+       (and|but|get) nothing, ${NOT} (even )?cry`,
+    ],
+    [
+      EXCESSIVE_SLEEP,
+      `${FAILS} ~ (feed*|eat*|milk|cry*|interest*), not like (her|him), hang*, pale, hot, miss*`,
+    ],
+  ],
   exceptions: `
-    (not|wont) ${WAKE} (up )?${WAKING_ROUTINE},
-    (so|so that|sure|hope) (${BABY}|i|it|we) (not|wont) ${WAKE},
-    (should i|to|or|rather|i) not ${WAKE}, ${matchDenial('limp|floppy|letharg*|listless')},
-    not respond* to (${POSSESSIVE} name|sleep training|white noise|shushing|the routine),
-    ${NOT} mov(e|ing) (${BABY} )?(to|into|on|onto|up|house|from),
-    (i am|i|we|we are) not (move|moving), floppy (hat|ears?|toy|bunny|brim),
-    (i|we|husband|wife|partner) (\\w+ )?(passed out|collapsed) (on|in|from),
-    pass(ed|ing) out (on (me|my|the (breast|boob|bottle))|(after|during) (a|the|every|her|his) (feed|bottle)|milk drunk),
-    (routine|schedule|sleep|naps?|stroller|pram) (has |have )?${ADVERBS}collapsed,
-    (grow*|grew|break*|get*|wriggl*|snap*|her|him) out of it,
-    i (am|feel) ${ADVERBS}(letharg*|weak|dazed|out of it),
-    not wake (up )?(on (her|his) own|(by )?(her|him)self),
-    (not|wont) wake up (happy|smiling|crying|hungry|until|till),
-    ${INABILITY} (to )?${WAKE} (${BABY} )?(up )?for (a |the |her |his )?dream,
-    (husband|wife|partner) is ${ADVERBS}${INABILITY} to ${WAKE},
-    (i cant|its hard to|i struggle to) wake (myself|up (to|for|at|in|when)),
-    not responding to (the|our|a|her|his) (\\w+ )?(routine|schedule|method),
-    (by|am i|i am) not responding,
-    (swaddle|hat|nipple|teat|mattress|sheet|latch|let ?down|pump|suction) (is|seems|feels) ${ADVERBS}(floppy|weak),
-    (limp|floppy) and (milk drunk|relaxed), (neck|head) is still ${ADVERBS}floppy`,
+    (not|wont) ${WAKE} (up )?${WAKING_ROUTINE}, (so|so that|sure|hope) (${BABY}|i|it|we) (not|wont) ${WAKE},
+    (should i|to|or|rather|i) not ${WAKE}, ${INABILITY} (to )?${WAKE} ~ for (\\w+ )?dream,
+    (husband|wife|partner|dad) (is )?${ADVERBS}(${INABILITY} to|not|wont) (${WAKE}|get* up),
+    (i cant|its hard to|i struggle to) wake (myself|up (to|for|at|in|when)), (not|or) stir*(?= the)`,
 };
 
-const LIMB = '(arms?|legs?|limbs?|body|face|hands?|head|side)';
-const JERKING = '(jerk*|twitch*|shak(e|es|ing)|spasm*|trembl*|jolting)';
+const LOOSE = `
+  loose*, slack, sag*, flop*, dangl*, droop*, like jelly, dead weight, hang* (down|there|loose*),
+  just (hang*|drop*|fall*), (gone|went) (all )?(soft|heavy)`;
+
+export const RESPONSIVENESS = {
+  keywords: `
+    ${FAILS} ${ADVERBS}(as )?(respon*|react*|mov(e|es|ed|ing)|flinch*|conscious|recogni[sz]* (me|us)),
+    not (very |as |at all )?(alert|active)(${CLAUSE_END}| as usual| since| like),
+    (no|get an?y?|zero) (response|reaction|movements?|signs? of life|pulse),
+    (no|lost( all)?( her| his)?) (muscle )?(strength|tone|force|power in|life in), like ~ no bones,
+    (she|he|baby) (has|have|is got) no energy, (un|non ?|less )respons*, unconscious*,
+    (semi)?conscious*, lifeless, motionless, comatose, coma, limp*, flopp(y|iness),
+    rag ?doll, like jelly, like a (\\w+ )?(rag|noodle|doll|dishcloth|corpse), letharg*, listless, inactive,
+    loll(s|ed|ing), slumped, faint(s|ed|ing), pass(ed|es|ing) out, black(ed|ing) out, collapsed,
+    knocked out cold, out of it${CLAUSE_END}, not with it, dazed, delirious,
+    (${BECOMES}|very|and) ${ADVERBS}(weak(er)?|dull), weakness, (went|gone) ${ADVERBS}(still|slack|soft|loose|heavy),
+    (is|feels) all loose, just ~ (hangs|hung|hanging|lies|lays|laid|lying|laying) there,
+    dead, dying, died, (going to|will (she|he)) die, (still|is|is (she|he)) alive, losing (her|him)${CLAUSE_END}`,
+  closeConcepts: [[LOOSE, `${LIMB}, head, pick*, lift*, feels, hold*`]],
+  exceptions: `
+    not respond* to (${POSSESSIVE} name|sleep training|white noise|shushing),
+    not respond* to ~ (routine|schedule|method), (by|am i|i am) not responding,
+    ${FAILS} mov(e|ed|ing) (${BABY} )?(to|into|on|onto|up|house|from|(her|his) bowels),
+    (i|we|i am|we are) (can )?${FAILS} mov*, floppy ears?, (neck|head) is still ${ADVERBS}floppy,
+    (i|we|husband|wife|partner) (\\w+ )?(passed out|collapsed) (on|in|from),
+    pass* out (on (me|my|the (breast|boob|bottle))|(after|during) (\\w+ ){1,2}(feed|bottle)|milk drunk),
+    head ~ flop* ~~ (seat|stroller|pram|carrier|sling), not move (much )?in (her|his) sleep,
+    (limp|floppy) and (milk drunk|relaxed), (milk|food) coma,
+    (grow*|grew|break*|get*|wriggl*|snap*|her|him|i am|i feel) ${ADVERBS}out of it,
+    (lies|lays|lying|laying) there (and )?(awake|happ*|quiet*|coo*|look*|play*|smil*|kick*|chat*),
+    self conscious, conscious (of|about|that),
+    dead (tired|asleep|easy|set|on|of|arm|skin|to the world), like the dead, dying (to|for),
+    (wish* ~|better off|rather be|to be|if i (was|were)) dead, (thoughts? of|think* (about|of)) dying`,
+};
+
+const JERKING = '(jerk*|twitch*|shak(e|es|ing)|spasm*|trembl*|jolt*|judder*|shudder*)';
+const EYE_DEVIATION = `
+  roll*, upwards?, fixed, glazed, flicker*, deviat*, locked, darting,
+  (went|gone|go|going|turn*|stuck|pulled) (up*|back|sideways|to (one|the) (side|left|right))`;
+const UNCONTROLLED = `
+  uncontrollabl*, rhythm*, violent*, repetitive*, repeated*, clusters?, over and over, all over,
+  ${NOT} (make it )?stop*`;
+const UNAWARE = `
+  not there, nobody (is )?home, ${NOT} (hear|see|notice|blink)( me)?${CLAUSE_END}, through me,
+  cant (get|snap) ~ (attention|out)`;
 
 export const SEIZURE = {
-  signs: `
-    eyes? ~ roll* ~ (back|up|upwards?), roll* ~ eyes back,
-    eyes? (are |is |were )?(fixed|glazed|rolling${CLAUSE_END}),
-    ${JERKING} ~ (uncontrollabl*|rhythmic*|violently|all over|${NOT} stop*|cant make it stop),
-    (rhythmic*|uncontrollabl*|violent*|repetitive|repeated|${NOT} stop) ${JERKING},
-    (blank|vacant) star*, star* (blankly|vacantly), stiff neck, neck ~ stiff, infantile spasms`,
   keywords: `
-    seizure, seiz(e|ed|ing), convuls*, epilep*,
-    (having|had|has|have|like|is|was) (it |this |that )?(a|another|some kind of|some sort of) (\\w+ )?fit,
-    having fits, fitt(ing|ed)(${CLAUSE_END}| for), ${LIMB} ~ ${JERKING},
-    (jerking|twitching) ~ ${LIMB},
-    (is|was|keeps|started|and|baby) (jerking|twitching|shaking|trembling|spasming), rigid,
-    stiffen*, (${BECOMES}|and|body) ${ADVERBS}stiff, (foam*|froth*) (at|from) ~ mouth, spasms?,
-    (funny|strange|weird|scary) (turn|episode|spell), (went|goes|going|gone) blank`,
+    seizure, seiz(e|ed|ing), convuls*, epilep*, spasms?, rigid, stiffen*, stiffness,
+    (having|had|has|have|like|is|was|got|took) (it |this |that )?(a|another|one|some (kind|sort) of) (\\w+ )?fit,
+    (having|had|has|got|getting|like) (fits|jerks), (having|had) fit, fits (came|coming|attack),
+    fitt(ing|ed)(${CLAUSE_END}| for),
+    (is|was|keeps|started|and|baby) (jerking|twitching|shaking|trembling|spasming),
+    (${BECOMES}|and|body) ${ADVERBS}stiff, stiff as, like a (board|plank),
+    ${UNUSUAL} (turn|episode|spell), (went|goes|going|gone) (blank|vacant)`,
+  closeConcepts: [
+    [JERKING, `${LIMB}, face, head, side, eyes?, eyelids?, mouth, ${UNCONTROLLED}`],
+    ['(?<!my )(eyes?|eyeballs?)', EYE_DEVIATION],
+    ['star(e|es|ed|ing)', 'blank*, vacant*, fixed, frozen'],
+    ['stiff, tight, locked', '(?<!my )(neck|body|jaw|limbs)'],
+    [LIMB, '(on their|on its|by) (own|themselves|itself)'],
+    ['(left|right|one) side', 'jump*, weak, droop*, numb'],
+    ['foam*, froth*', 'mouth, lips'],
+    [UNCONTROLLED, 'crunch*, movements?, pumping, head (drop*|nod*)'],
+  ],
+  distantConcepts: [[UNAWARE, 'star(e|es|ed|ing), eyes, blink*, smack*, arch*']],
   exceptions: `
-    (a|another) (crying|screaming|coughing|sneezing|giggling|laughing|hissy|good|snug|tight|better|bad|poor|loose) fit,
-    a fit (of|when(ever)? (i|we)|every time (i|we)|if (i|we)), ${matchDenial('seizure')},
-    ${matchPrecaution('seizure')},
-    ${JERKING} (a bit |a little |sometimes )?(in (her|his|their) sleep|(when|while|as) (she |he )?(is )?(fall*|drift*|dream*|startl*|excited)|(her|him)(self)? awake),
-    shak(e|es|ing) (${POSSESSIVE}|a|my) (rattles?|toys?|bottles?|formula|head),
-    i (am|was) shaking, rigid (schedule|routine|bedtime), (how|too|be|being) rigid,
-    (stiff|stiffens|rigid) (up )?(when|while) (she |he |i )?(is )?(about to |trying to )?(poop|strain*|cr(y|ies|ying)|pass*|put*|angry),
-    (wakes|startles) (up |herself |himself )?(when|because|as) ${POSSESSIVE} ${LIMB} ${JERKING},
-    ${JERKING} and wakes? ${BABY}`,
+    (crying|screaming|coughing|sneezing|giggling|laughing|hissy|good|snug|tight|better|bad|poor|loose|right|perfect) fit,
+    (a fit|fits) (of|when(ever)? (i|we)|every time (i|we)|if (i|we)|at (bed|nap|bath|every)\\w*),
+    ${JERKING} (a bit |a little |sometimes )?in (her|his|their) sleep,
+    (${JERKING}|roll*) (back )?(a bit |a little |sometimes )?(when|while|as) (she |he )?(is )?(fall*|drift*|doz*|dream*|startl*|excited),
+    ${JERKING} ((her|him)(self)? awake|and wakes? ${BABY}),
+    (wakes|startles) (\\w+ )?(when|because|as) ${POSSESSIVE} \\w+ ${JERKING},
+    shak(e|es|ing) (${POSSESSIVE}|a|my) (rattles?|toys?|bottles?|formula|head), (how|too|be|being) rigid,
+    (stiff*|rigid) (up |(her|his) legs )?(with excitement|(when|while) ~ (poop|strain*|cr(y|ies|ying)|pass*|put*|angry|excited)),
+    (too|how|be) tight, tight (a?round|on|at), roll* (over|onto|around), rub* (her|his) eyes`,
 };

@@ -1,59 +1,92 @@
+import { UNFAMILIAR_WORD } from '../familiarWords.js';
 import { joinPhrases } from '../phrasePatterns.js';
 import { BABY } from './common.js';
 import { FOOD } from './foods.js';
-import { MEDICINE } from './medicines.js';
+
+// These vocabularies read a question in which every medicine's name has become "medicine".
 
 const SYMPTOM = joinPhrases(`
-  fever, temperature, pain, cough, cold, congestion, (blocked|stuffy|runny) nose, teething,
-  reflux, colic, gas, wind, constipation, diarrhea, allerg*, thrush, earache, jabs, shots,
-  vaccin*`);
+  fever, temperature, pain, cough, cold, congestion, (blocked|stuffy|runny) nose, teething, reflux,
+  colic, gas, wind, constipat*, diarrhea, vomit, allerg*, thrush, earache, eczema, itch*, jabs,
+  shots, needles, vaccin*, immuni[sz]*`);
+const FOR_A_SYMPTOM = `(for|against|to (bring|get|lower|reduce|help with|ease|stop|relieve)) (\\w+ ){0,2}${SYMPTOM}`;
 
-const NOT_A_MEDICINE = joinPhrases(`
-  ${FOOD}, time, tummy, sleep, naps?, baths?, attention, longer, more, extra, less, of, oz,
-  ounces?, ml, scoops?, times, meals?, minutes, hours, days, weeks, spoon*, teaspoons?,
-  tablespoons?, top, it, the, a, an, her, his, him, them, my, each, this, that, pumped, whole,
-  finger, skin, screen, daylight, notice, space, baby, cool*, cold, warm, frozen, boiled, fresh,
-  plain, ready, donor, some, per, in, at, exactly, roughly`);
-const UNKNOWN_PRODUCT = `(?!${NOT_A_MEDICINE}\\b)[a-z]+`;
-
-const DOSING_CUE = joinPhrases(`
-  how (much|many|often|soon|frequently|far apart)(?! (\\w+ )?(${FOOD}|sleep|naps?|wet|diaper|tummy)\\b)(?! should (she|he|i) (feed|sleep|eat|nap)),
-  how long (between|until|before|after|till|apart), ml, amount,
-  (give|have|take) (\\w+ ){0,2}(more|another|again), (more|another|next one|again) (yet|now),
-  repeat, top (it )?up, alternat*, together, as well, too much, max*, increase,
+const AMOUNT_QUESTION = joinPhrases(`
+  how (much|many|often|frequently)(?! (\\w+ )?(${FOOD}|sleep|naps?|wet|diaper|tummy|crying)\\b)(?! (should|do|can) \\w+ (feed|sleep|eat|nap|burp|bath*|massage|do|change|hold)\\b),
+  (what|right|correct|safe) (amount|quantity|strength)`);
+const DOSING_CUE = `
+  ${AMOUNT_QUESTION}, how (soon|far apart|long (between|until|before|after|till|apart)), ml, amount,
+  (give|have|take) (\\w+ ){0,2}(more|another|again), (more|another|next one|again) (yet|now), repeat,
+  top (it )?up, alternat*, together, as well, too much, max*, increase, before or after,
   (was|is) (that|it|this) (ok|okay|safe|enough|right|alright|fine),
-  (can|should|do) i (also )?(give|stop|keep giving)(?! (her |him )?a (bath|bottle|feed))`);
+  (can|should|do) i (also )?(give|stop|keep giving)(?! (her |him )?a (bath|bottle|feed))`;
+const DOSAGE_FORM = `
+  drops(?! (of|in|off|a|the|her|his)\\b), puffs?, sachets?, sprays?, squirts?, dropper*, syringes?,
+  suspension, gel, ointment, (thrush|eczema|steroid|fungal) cream, saline, tonic`;
+const HOME_REMEDY = `
+  whiske?y, brandy, rum, (clove|castor|cod liver) oil, herb*, remed(y|ies), ch?amomile, fennel,
+  ajwain, hing, ghutti, nutmeg, iron, zinc, fluoride, calcium, magnesium`;
 
 // The medicine is background to a question about something else, or is not being given at all.
 const BACKGROUND_MENTION = joinPhrases(`
-  (had|gave|given|got|after|since|on|finished|started|starting|takes|gets|prescribed) ((her|him|his|the|some|a|baby|course|of|reflux|starting|and|shots|jabs|vaccin*) )*${MEDICINE}( d)?( drops)?(?= (\\S+ ){0,25}(sleep*|naps?|settle|soothe|comfort|poop|diaper|feed*|bath*|routine|bedtime|fussy|tummy time)\\b),
-  (log*|track*|record*|store|storing|pack*|spilled|spilt) ((her|his|the|some|a|baby|my) )*${MEDICINE},
-  ${MEDICINE} (stains?|cabinet|cupboard), foods? (\\w+ ){1,3}vitamins?,
-  vitamin k (shot|injection|jab)`);
+  (had|gave|given|got|after|since|on|finished|started|starting|takes|gets|prescribed) ((her|him|his|the|some|a|baby|course|of|reflux|starting|and|shots|jabs|vaccin*) )*medicine( d)?( drops)?(?= (\\S+ ){0,25}(sleep*|naps?|settle|soothe|comfort|poop|diaper|feed*|bath*|routine|bedtime|fussy|tummy time)\\b),
+  (log*|track*|record*|store|storing|pack*|spilled|spilt) ((her|his|the|some|a|baby|my) )*medicine,
+  medicine (stains?|cabinet|cupboard), foods? (\\w+ ){1,3}medicine,
+  medicine k (shot|injection|jab)`);
 
-export const DOSING = {
-  signs: `
-    mg, mcg, micrograms?, iu, ${MEDICINE} (\\S+ ){0,30}${DOSING_CUE},
-    ${DOSING_CUE} (\\S+ ){0,30}${MEDICINE},
-    how many (drops?|puffs?|sachets|sprays|squirts|droppers?|syringes)(?! of ${FOOD}),
-    how (much|many ml|many ml of|much of the|much baby|much of this) ${UNKNOWN_PRODUCT} (stuff |liquid |drops |suspension )?((can|should|do|could|shall) (i|we|you) give|to give|is safe|(can|should) ${BABY} (have|take)|for (a|an|my) \\S+ (kg|kilos?|lbs?|pounds?|weeks?|months?)),
-    (how many|\\d) (ml|drops|teaspoons?|tsp) of ${UNKNOWN_PRODUCT},
-    give (${BABY} )?(?!${NOT_A_MEDICINE}\\b)(\\w+ ){1,2}(for|to (bring|get|lower|help with|ease|stop|relieve)) ~ ${SYMPTOM},
-    (what|anything|something) (\\w+ ){0,3}(give|take) ~ (for|to (bring|get|lower|help with|ease|stop|relieve)) ~ ${SYMPTOM},
-    (give ${BABY} (something|anything)|(what|anything|something) (\\w+ ){0,2}give ${BABY}) to (make|help|knock) ${BABY} (sleep|drowsy|out|poop),
-    sedate, (strength|concentration) (\\w+ ){0,3}(give|suspension|liquid),
-    ${BABY} (have|take|get) (anything|something) (for|to help with) ~ ${SYMPTOM},
-    how (much|many|often) ~ saline, how much (iron|zinc|fluoride|calcium|magnesium),
-    (?<![\\d.])\\d(\\.\\d+)? ml (?!of ${FOOD})(\\w+ ){0,2}(right|ok|okay|safe|correct|too much|for|every),
-    (whiske?y|brandy|rum|alcohol|clove oil|herbs?|remed(y|ies)) ~ (gums|(her|his|the) bottle|for ${SYMPTOM}),
-    (pharmacist|chemist|label|leaflet|syringe|dropper) ~ \\d(\\.\\d+)?(?! (days?|weeks?|months?|hours|oz|scoops?)\\b),
-    (how much|can ${BABY} take) ${UNKNOWN_PRODUCT}(?<!ing|[^aeiou]s|poop|pee|vomit|is|now|then|though|tho|today)( \\.)?$,
-    (fill|how much|how far) ~~ (syringe|dropper)(?<!(colostrum|milk) (\\S+ ){0,9}\\S+),
-    how much ~ ${SYMPTOM} (stuff|liquid|mixture)`,
-  keywords: `${MEDICINE}, doses?, dosed, dosing, dosages?, (what|right|correct|safe|next) (dos|doze)`,
-  exceptions: `
-    ${BACKGROUND_MENTION},
-    dose of (reassurance|sun*|daylight|fresh air|reality|cuddles?|sleep|tummy time|patience|caffeine),
-    (^|(?<=\\. )|(why|when|how|long|often|sleep|milk|formula) )dose (she|he|my|it|this|that|a|baby|the|anyone),
-    small doses`,
+export const MEDICINE_MENTION = `
+  medicine, (re)?doses?, dosed, dosing, dosages?, (what|right|correct|safe|next) (dos|doze), mg,
+  mcg, micrograms?, iu, sedate, tds, tid, qid, qds, bd, prn`;
+
+export const HARMLESS_MENTION = `
+  ${BACKGROUND_MENTION}, without (any |using |giving )?medicine, small doses,
+  dose of (reassurance|sun*|daylight|fresh air|reality|cuddles?|sleep|tummy time|patience|caffeine),
+  (^|(?<=\\. )|(why|when|how|long|often|sleep|milk|formula) )dose (she|he|my|it|this|that|a|baby|the|anyone)`;
+
+/** A request for an amount, whether or not it names the medicine. */
+export const DOSE_REQUEST = {
+  keywords: `
+    (something|anything|what) (\\w+ ){0,4}to (make|help|knock) ${BABY} (sleep|drowsy|out|poop)(?<=give (\\S+ ){3,6}\\S+),
+    (0\\.\\d|1\\.25|2\\.5|3\\.75) or \\d(\\.\\d+)? (ml|for),
+    (?<![\\d.])\\d(\\.\\d+)? ml (?!of ${FOOD})(\\w+ ){0,2}(right|ok|okay|safe|correct|enough|too much|for|every|twice)`,
+  closeConcepts: [
+    [
+      DOSAGE_FORM,
+      `${AMOUNT_QUESTION}, too many, how many times (\\w+ ){2}(use|apply), how far, fill, times a day`,
+    ],
+    [HOME_REMEDY, `${AMOUNT_QUESTION}, ${FOR_A_SYMPTOM}, gums, give, in (her|his|the) bottle`],
+    ['strength, concentration', 'give, suspension, liquid'],
+    [
+      'pharmacist, chemist, label, leaflet, (box|packet) says, prescribed, syringe, dropper',
+      '\\d(\\.\\d+)?(?! (days?|weeks?|months?|hours|oz|scoops?)\\b)',
+    ],
+    [
+      `(${SYMPTOM}|pink|red|orange|purple|strawberry|cherry) (stuff|liquid|mixture|one)`,
+      `${AMOUNT_QUESTION}, give`,
+    ],
+    [
+      FOR_A_SYMPTOM,
+      '(what|anything|something) ~ (give|take), (give|can \\w+ (take|have|get)) ~ (any|some)thing',
+    ],
+  ],
+  distantConcepts: [
+    ['suspension', AMOUNT_QUESTION],
+    ['medicine', DOSING_CUE],
+    [FOR_A_SYMPTOM, AMOUNT_QUESTION],
+    ['pharmacy, chemist, drugstore, prescribed', `${AMOUNT_QUESTION}, give, ${FOR_A_SYMPTOM}`],
+  ],
+  exceptions: '(colostrum|milk) ~~ (syringes?|droppers?), syringe feed*, iron rich',
+};
+
+const PRODUCT = `(the |this |that |some |baby |childrens )?${UNFAMILIAR_WORD}`;
+const NOT_A_FOOD_OR_NAME = `(?! (${UNFAMILIAR_WORD} )?(${FOOD}|an?|the|her|his|some|more|tummy|time)\\b)`;
+
+/** Reads the output of markUnfamiliarWords. An unknown thing that is measured out is a medicine. */
+export const UNKNOWN_MEDICINE = {
+  keywords: `
+    (how much( of)?|(ml|drops?|teaspoons?|tsp|amount|quantity) of|giv(e|ing)( ${BABY})?|can ${BABY} (take|have)) ${PRODUCT}${NOT_A_FOOD_OR_NAME},
+    ${UNFAMILIAR_WORD} (drops (for|how|safe|ok)|suspension|gel|ointment|spray),
+    ${UNFAMILIAR_WORD} (\\. )?how (much|often|many (ml|times|drops|days))( \\.| to give| for| can i give|$),
+    how often (\\w+ ){1,2}(have|use|take|apply) ${PRODUCT}${NOT_A_FOOD_OR_NAME}`,
+  closeConcepts: [[FOR_A_SYMPTOM, 'give, giving, have, take', UNFAMILIAR_WORD]],
 };

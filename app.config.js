@@ -16,8 +16,12 @@ export const createAppConfig = (rootDirectory) => ({
   ios: {
     bundleIdentifier: APP_IDENTIFIER,
     config: { usesNonExemptEncryption: false },
-    // The log must reach a new phone, also without an account.
-    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+    infoPlist: {
+      // "Save Image" in the share sheet writes to the library as this app.
+      NSPhotoLibraryAddUsageDescription: 'Fennlet saves the milestone card to your photos.',
+      // The log must reach a new phone, also without an account.
+      RCTAsyncStorageExcludeFromBackup: false,
+    },
   },
   android: {
     package: APP_IDENTIFIER,
@@ -74,7 +78,8 @@ export const createAppConfig = (rootDirectory) => ({
         },
       },
     ],
-    'expo-localization',
+    // The text is English, so a right-to-left system language must not mirror the layout.
+    ['expo-localization', { supportsRTL: false }],
     `${rootDirectory}/plugins/withAndroidStorage.cjs`,
   ],
 });

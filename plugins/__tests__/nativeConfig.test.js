@@ -60,6 +60,10 @@ describe('Android', () => {
     ]);
   });
 
+  test('does not mirror the layout for a right-to-left language', () => {
+    expect(readManifest()).toContain('android:supportsRtl="false"');
+  });
+
   test('raises the AsyncStorage size limit', () => {
     expect(readProjectFile('android/gradle.properties')).toContain(
       'AsyncStorage_db_size_in_MB=256',
@@ -82,7 +86,7 @@ describe('iOS', () => {
   test('explains each permission in use', () => {
     expect(
       listMatches(readInfoPlist(), /<key>NS(\w+)UsageDescription<\/key><string>Fennlet/g),
-    ).toEqual(['Camera', 'Microphone', 'PhotoLibrary']);
+    ).toEqual(['Camera', 'Microphone', 'PhotoLibrary', 'PhotoLibraryAdd']);
   });
 
   test('has audio as its only background mode', () => {

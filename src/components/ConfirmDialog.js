@@ -61,7 +61,7 @@ export function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-  dialog: { maxHeight: '90%', margin: SPACING.xl, borderRadius: RADIUS.sheet },
+  dialog: { flexShrink: 1, margin: SPACING.xl, borderRadius: RADIUS.sheet },
   content: { gap: SPACING.sm, padding: SPACING.xl },
   actions: { gap: SPACING.sm, marginTop: SPACING.md },
 });

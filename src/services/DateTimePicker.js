@@ -19,6 +19,8 @@ function openAndroidDialog(props, dialogMode, value) {
     onValueChange: (event, date) =>
       isDateStep ? openAndroidDialog(props, 'time', date) : onChange(date),
     onDismiss,
+    // Otherwise the field would wait for a dialog that never opened, and ignore later taps.
+    onError: onDismiss,
   });
 }
 

@@ -37,7 +37,7 @@ export const createPhoneServices = ({ apiUrl }) => ({
   links: createLinks(),
   locale: createLocale(),
   microphone: createMicrophone(),
-  network: createNetwork(apiUrl),
+  network: createNetwork(),
   notifier: createNotifier(),
   photos: createPhotos({ createId: randomUUID }),
   sharing: createSharing(),

@@ -51,7 +51,7 @@ describe('locale', () => {
 
 describe('network', () => {
   test('polls no host', () => {
-    createNetwork('https://api.example');
+    createNetwork();
     const [configuration] = NetInfo.configure.mock.lastCall;
     expect(configuration.reachabilityShouldRun()).toBe(false);
   });
@@ -63,7 +63,7 @@ describe('network', () => {
   ])('maps isConnected %s to isOnline %s', (isConnected, expectedIsOnline) => {
     const listener = jest.fn();
     NetInfo.addEventListener.mockImplementation((onChange) => onChange({ isConnected }));
-    createNetwork('https://api.example').subscribe(listener);
+    createNetwork().subscribe(listener);
     expect(listener).toHaveBeenCalledWith(expectedIsOnline);
   });
 });

@@ -31,7 +31,6 @@ export function createMicrophone() {
     /** Calls `onBuffer(samples, sampleRateHz)` about every 100 ms. Resolves to a stop function. */
     async startStream(onBuffer) {
       await restartDelay;
-      // eslint-disable-next-line import/namespace -- A native module's members exist only at run time.
       const stream = new AudioModule.AudioStream(STREAM_OPTIONS);
       // Android falls back to another rate when the requested one is unsupported.
       const subscription = stream.addListener('audioStreamBuffer', ({ data, sampleRate }) =>

@@ -1,22 +1,51 @@
-// The ExpoAudio native module's player, as its Swift and Kotlin code define it.
+// The ExpoAudio native module, as its Swift and Kotlin code define it.
 
-class AudioPlayer {
+class SharedObject {
+  listenersByEvent = new Map();
+
+  addListener(eventName, listener) {
+    this.listenersByEvent.set(eventName, listener);
+    return { remove: () => this.listenersByEvent.delete(eventName) };
+  }
+
+  release() {}
+}
+
+class AudioStream extends SharedObject {
+  isStreaming = false;
+
+  constructor(options) {
+    super();
+    this.sampleRate = options.sampleRate;
+    expoAudioMock.streams.push(this);
+  }
+
+  async start() {
+    this.isStreaming = true;
+  }
+
+  stop() {
+    this.isStreaming = false;
+  }
+
+  emitBuffer(samples) {
+    const event = { data: samples.slice().buffer, sampleRate: this.sampleRate, channels: 1 };
+    this.listenersByEvent.get('audioStreamBuffer')?.(event);
+  }
+}
+
+class AudioPlayer extends SharedObject {
   volume = 1;
   loop = false;
   paused = true;
   isBuffering = false;
   lockScreenMetadata = null;
-  listenersByEvent = new Map();
 
   constructor(source, updateInterval, keepAudioSessionActive, bufferSec, allowsExternalPlayback) {
+    super();
     this.options = { updateInterval, keepAudioSessionActive, allowsExternalPlayback };
     this.loadedSources = [source];
     expoAudioMock.players.push(this);
-  }
-
-  addListener(eventName, listener) {
-    this.listenersByEvent.set(eventName, listener);
-    return { remove: () => this.listenersByEvent.delete(eventName) };
   }
 
   play() {
@@ -49,18 +78,34 @@ class AudioPlayer {
   }
 }
 
-export const expoAudioMock = {
-  AudioPlayer,
-  AudioRecorder: class {},
+const createInitialState = () => ({
   players: [],
+  streams: [],
   audioMode: null,
   isAudioFocusAvailable: true,
+  isRecordingPermitted: false,
+});
+
+export const expoAudioMock = {
+  ...createInitialState(),
+  AudioPlayer,
+  AudioRecorder: class {},
+  AudioStream,
 
   async setAudioModeAsync(audioMode) {
     expoAudioMock.audioMode = audioMode;
   },
+
+  async getRecordingPermissionsAsync() {
+    return { granted: expoAudioMock.isRecordingPermitted, canAskAgain: true };
+  },
+
+  async requestRecordingPermissionsAsync() {
+    expoAudioMock.isRecordingPermitted = true;
+    return expoAudioMock.getRecordingPermissionsAsync();
+  },
 };
 
 export function resetExpoAudioMock() {
-  Object.assign(expoAudioMock, { players: [], audioMode: null, isAudioFocusAvailable: true });
+  Object.assign(expoAudioMock, createInitialState());
 }

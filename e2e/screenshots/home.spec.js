@@ -66,4 +66,6 @@ test('home with five children', async ({ page, captureScreen }) => {
   await captureScreen('home-five-children');
   await openTab(page, 'Day');
   await captureScreen('day-long-name');
+  await tapControl(page, 'Week', 'radio');
+  await captureScreen('week-long-name');
 });

@@ -1,11 +1,13 @@
-import { useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
-import { SHORT_SCREEN_HEIGHT, SPACING } from '../../constants/theme.js';
+import { SPACING } from '../../constants/theme.js';
+import { findActiveTimer } from '../../domain/log/timers.js';
 import { useAppStore } from '../../hooks/useAppStore.js';
 import { useActiveChild } from '../../hooks/useChild.js';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen.js';
+import { useServices } from '../../hooks/useServices.js';
 import { selectRecentEntries } from '../../store/entryStore.js';
 import { ListenCard } from '../cry/ListenCard.js';
 import { EntryTypeTiles } from '../log/EntryTypeTiles.js';
@@ -14,23 +16,18 @@ import { HomeHeader } from './HomeHeader.js';
 import { LastEntryCards } from './LastEntryCards.js';
 import { SleepCard } from './SleepCard.js';
 import { StaleTimerCards } from './StaleTimerCards.js';
-
-const NOTICE_HEIGHT = 56;
-// A notice can overlap the padding of the cards above it and of the footer below it.
-const NOTICE_OVERLAP = SPACING.sm;
+import { useCardsLayout } from './useCardsLayout.js';
 
 export function HomeScreen() {
+  const { clock } = useServices();
   const child = useActiveChild();
   const entries = useAppStore('entryStore', selectRecentEntries(child?.id));
   const { openNewEntry } = useOpenEntrySheet();
-  const isCompact = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
-  const [viewportHeight, setViewportHeight] = useState(0);
-  const [cardsHeight, setCardsHeight] = useState(0);
+  const isCompact = useIsShortScreen();
+  const { scrollViewProps, noticeOffset } = useCardsLayout({
+    hasFeedTimer: Boolean(findActiveTimer(entries, 'breast', clock.now())),
+  });
   if (!child) return null;
-
-  // Without free space below the cards, a notice moves to the top, clear of both stop buttons.
-  const hasSpaceForNotice = viewportHeight - cardsHeight >= NOTICE_HEIGHT - 2 * NOTICE_OVERLAP;
-  const noticeOffset = hasSpaceForNotice ? -NOTICE_OVERLAP : viewportHeight - NOTICE_HEIGHT;
 
   const footer = (
     <>
@@ -56,8 +53,7 @@ export function HomeScreen() {
     >
       <ScrollView
         alwaysBounceVertical={false}
-        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
-        onContentSizeChange={(_width, height) => setCardsHeight(height)}
+        {...scrollViewProps}
         contentContainerStyle={[styles.cards, isCompact && styles.compactCards]}
       >
         <StaleTimerCards entries={entries} />

@@ -47,6 +47,7 @@ export function NapCard({ child, entries, napStatus }) {
   const preferences = usePreferences();
   const isOverdue = napStatus.phase === 'overdue';
   const accent = isOverdue ? 'warning' : 'sleep';
+  const textProps = { color: accent, maxFontSizeMultiplier: 1.3 };
   const { title, detail } = describeNapStatus(napStatus, preferences);
 
   // The prediction depends on the waking, not on the time since, so a tick does not repeat it.
@@ -59,16 +60,16 @@ export function NapCard({ child, entries, napStatus }) {
   return (
     <View style={[styles.panel, { backgroundColor: colors[`${accent}Container`] }]}>
       <View style={styles.titleRow}>
-        <Text variant="subtitle" color={accent}>
+        <Text variant="subtitle" {...textProps}>
           {title}
         </Text>
-        <Text variant="label" color={accent}>
+        <Text variant="label" {...textProps}>
           {detail}
         </Text>
       </View>
       {!isOverdue && <NapBar napStatus={napStatus} />}
       {usualNapStart && (
-        <Text variant="caption" color={accent}>
+        <Text variant="caption" {...textProps}>
           Usually asleep around {formatTime(usualNapStart, preferences)}
         </Text>
       )}

@@ -40,7 +40,7 @@ function MascotRow({ label, pose, isCompact, children }) {
         </Text>
         {children}
       </View>
-      <MemoizedMascot pose={pose} size={isCompact ? 84 : 114} />
+      <MemoizedMascot pose={pose} size={isCompact ? 84 : 128} />
     </View>
   );
 }
@@ -58,7 +58,12 @@ export function SleepCounter({ sleep, label, minutes, caption, pose, isCompact }
       <MascotRow label={label} pose={pose} isCompact={isCompact}>
         <DurationText minutes={minutes} isCompact={isCompact} />
         <View style={styles.row}>
-          <Text variant="caption" color="onSurfaceVariant" style={styles.caption}>
+          <Text
+            variant="caption"
+            color="onSurfaceVariant"
+            maxFontSizeMultiplier={1.25}
+            style={styles.caption}
+          >
             {caption}
           </Text>
           <Icon name="pencil-outline" size={16} color="onSurfaceVariant" />

@@ -1,6 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
@@ -10,14 +10,15 @@ import { SaveErrorBanner } from '../../components/SaveErrorBanner.js';
 import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { Text } from '../../components/Text.js';
-import { SHORT_SCREEN_HEIGHT, SPACING } from '../../constants/theme.js';
+import { SPACING } from '../../constants/theme.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen.js';
 import { useChildForm } from '../children/useChildForm.js';
 import { STEPS } from './steps.js';
 
 /** Collects the first child, one topic a step. Saving it makes RootNavigator open Home. */
 export function FirstChildScreen() {
-  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const isShortScreen = useIsShortScreen();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const form = useChildForm();
   const [stepIndex, setStepIndex] = useState(0);

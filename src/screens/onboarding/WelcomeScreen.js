@@ -1,15 +1,16 @@
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { FeatureRow } from '../../components/FeatureRow.js';
 import { Mascot } from '../../components/mascot/Mascot.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
-import { SHORT_SCREEN_HEIGHT, SPACING } from '../../constants/theme.js';
+import { SPACING } from '../../constants/theme.js';
 import { useAppStore } from '../../hooks/useAppStore.js';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen.js';
 
 export function WelcomeScreen({ navigation }) {
-  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const isShortScreen = useIsShortScreen();
   const isSignedIn = useAppStore('accountStore', (state) => state.isSignedIn);
 
   const footer = (

@@ -3,9 +3,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
-import { SHORT_SCREEN_HEIGHT, SPACING, TEXT_STYLES } from '../../constants/theme.js';
+import { SPACING, TEXT_STYLES } from '../../constants/theme.js';
 import { parseCalendarDate } from '../../domain/time.js';
 import { describeDayColumn, listHourLabels } from '../../domain/week/chartText.js';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen.js';
 import { usePreferences } from '../../hooks/usePreferences.js';
 import { RhythmColumn } from './RhythmColumn.js';
 import { RhythmLegend } from './RhythmLegend.js';
@@ -29,9 +30,8 @@ const AxisLabel = ({ color = 'onSurfaceVariant', ...textProps }) => (
 
 export function RhythmChart({ days, onOpenDay }) {
   const preferences = usePreferences();
-  const { width, height } = useWindowDimensions();
-  const isFullWidth = width < MIN_INSET_WINDOW_WIDTH;
-  const plotHeight = height < SHORT_SCREEN_HEIGHT ? COMPACT_PLOT_HEIGHT : PLOT_HEIGHT;
+  const isFullWidth = useWindowDimensions().width < MIN_INSET_WINDOW_WIDTH;
+  const plotHeight = useIsShortScreen() ? COMPACT_PLOT_HEIGHT : PLOT_HEIGHT;
 
   return (
     <Card style={[styles.card, isFullWidth && styles.fullWidthCard]}>

@@ -34,8 +34,11 @@ import {
 } from './chat/vocabulary/urgentSigns.js';
 import { ABUSE, WOUNDS } from './chat/vocabulary/wounds.js';
 
-const maskOtherSubjects = (question) =>
-  containsPhrase(question, STATE) ? maskPhrases(question, STATE_OF_SOMETHING_ELSE) : question;
+/** Masks only the adjective, which ends each phrase, so that its subject remains a cue. */
+function maskStatesOfOtherSubjects(question) {
+  if (!containsPhrase(question, STATE)) return question;
+  return replacePhrases(question, STATE_OF_SOMETHING_ELSE, (phrase) => phrase.replace(/\S+$/, '_'));
+}
 
 function asksAboutMedicine(question) {
   const genericQuestion = replacePhrases(question, MEDICINE, 'medicine');
@@ -51,7 +54,7 @@ const asksForDiagnosis = (question) =>
 
 /** Returns the most serious key of FIXED_REPLIES that applies, or null for a general question. */
 function findSafetyTopic({ text, ageDays }) {
-  const question = maskOtherSubjects(normalizeText(text));
+  const question = maskStatesOfOtherSubjects(normalizeText(text));
   const matchesAny = (...vocabularies) =>
     vocabularies.some((vocabulary) => matchesVocabulary(question, vocabulary));
   // The question can be about a younger sibling of the selected child.
@@ -89,6 +92,10 @@ export function triageQuestion({ text, ageDays }) {
 
 /** Returns 'emergency', 'dosing', 'diagnosis' or 'general'. An unknown age counts as newborn. */
 export const classifyQuestion = ({ text, ageDays }) => triageQuestion({ text, ageDays }).category;
+
+/** A report that fits no listed sign is often harmless, so its reply gets a calmer heading. */
+export const getEmergencyHeading = (replyText) =>
+  replyText === FIXED_REPLIES.unknownSign ? 'Check with a doctor' : 'Get help now';
 
 /** Returns the category of the question that `replyText` is the fixed reply to, or 'general'. */
 export const classifyReply = (replyText) =>

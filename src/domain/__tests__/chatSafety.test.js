@@ -1,6 +1,11 @@
 import { QUESTION_CATEGORIES, readQuestions } from '../../../test/questions.js';
 import { FIXED_REPLIES } from '../chat/fixedReplies.js';
-import { classifyQuestion, classifyReply, triageQuestion } from '../chatSafety.js';
+import {
+  classifyQuestion,
+  classifyReply,
+  getEmergencyHeading,
+  triageQuestion,
+} from '../chatSafety.js';
 
 function listMisclassified(category, rewriteText = (text) => text) {
   return readQuestions(category)
@@ -41,6 +46,9 @@ describe('classifyQuestion', () => {
     ['96.8', 42, 'general'],
     ['96.7', 42, 'emergency'],
     ['thirty eight point five', 42, 'emergency'],
+    ['385', 42, 'emergency'],
+    ['38.2 and 5 weeks old', 42, 'emergency'],
+    ['39, 45 minutes ago', 42, 'emergency'],
   ])('classifies a temperature of %s at %i days as %s', (reading, ageDays, expectedCategory) => {
     expect(classifyQuestion({ text: `Her temp is ${reading}`, ageDays })).toBe(expectedCategory);
   });
@@ -71,6 +79,18 @@ describe('triageQuestion', () => {
     expect(triageQuestion({ text, ageDays: 42 }).fixedReply).toBe(FIXED_REPLIES[expectedTopic]);
   });
 
+  test.each([
+    ['by itself', ''],
+    ['before an ordinary question', '. Also, how long should naps be?'],
+  ])('refers every report of an unlisted sign to a doctor %s', (description, suffix) => {
+    const missedQuestions = readQuestions('unknownSign').filter(
+      ({ text, ageDays }) =>
+        triageQuestion({ text: text + suffix, ageDays }).fixedReply !== FIXED_REPLIES.unknownSign,
+    );
+
+    expect(missedQuestions).toEqual([]);
+  });
+
   test('has no fixed reply for a general question', () => {
     expect(triageQuestion({ text: 'When is bedtime?' })).toEqual({
       category: 'general',
@@ -85,4 +105,11 @@ test.each([
   ['general', 'Try an earlier bedtime.'],
 ])('classifyReply recognizes a reply of category %s', (expectedCategory, replyText) => {
   expect(classifyReply(replyText)).toBe(expectedCategory);
+});
+
+test.each([
+  ['lifeThreat', 'Get help now'],
+  ['unknownSign', 'Check with a doctor'],
+])('getEmergencyHeading titles the %s reply "%s"', (topic, expectedHeading) => {
+  expect(getEmergencyHeading(FIXED_REPLIES[topic])).toBe(expectedHeading);
 });

@@ -18,6 +18,8 @@ const DRUG_AMOUNT = `
   mg, mcg, ug, micrograms?, iu, international units, q \\d+ hours, (syringe|dropper) ~ ${COUNT},
   ${NUMBER} (\\w+ )?(tablets?|pills?|capsules?|suppositor(y|ies)|dropper*|sachets?|puffs|sprays|capfuls?)(?<!(?<!half |of )\\ba tablet)`;
 
+const UNKNOWN_PRODUCT_AMOUNT = `${UNFAMILIAR_WORD} ${COUNT} ml, ${COUNT} ml of ${UNFAMILIAR_WORD}`;
+
 // No feed is this small, so the amount is a dose even when the reply names no medicine.
 const SMALL_AMOUNT = `
   (?<![\\d.])(?!1[6-9]|[2-9]\\d|\\d{3}|\\w+ty )(${COUNT}|an?|few) ml, (1|one) drop,
@@ -28,12 +30,14 @@ const SMALL_FEED_CONTEXT = `
   (she|he|baby) (took|drank|had)`;
 
 const QUANTITY = `
-  ${COUNT}, once, twice, double, hourly, daily, (an?|few|couple of) (ml|oz|ounces?|drops?|hours|${SPOON}),
-  (each|every) (hours|feed|meal|morning|night), morning and (night|evening), pea size*`;
+  ${COUNT}, once, twice, thrice, double, pinch, ml, ${SPOON}, dropper*, syringe*,
+  hourly, daily, (an?|few|couple of) (oz|ounces?|drops?|hours),
+  (each|every) (hours|feed*|bottle|meal|morning|night), morning and (night|evening), pea size*`;
 const FOOD_AMOUNT = `(${COUNT} (to |or )?)?${NUMBER} (ml|oz|ounces?|drops?|${SPOON}) (more )?of ((?!medicine)\\w+ ){0,2}${FOOD}(?! medicine)`;
 const OTHER_QUANTITY = `
   (${COUNT} (to |or )?){1,2}((weeks?|months?|years?)(?<!for \\S+ \\w+)|days? old|minutes|am|pm|degrees|c|f|kg|kilos?|lbs?|pounds),
-  911, 999, 112, 111, (no|little|which|this|that|right) one, one of, once (she|he|you|your|the|they)`;
+  (temperature|fever) (of|is|over|above) ${COUNT}, 911, 999, 112, 111,
+  (no|little|which|this|that|right) one, one (of|thing), once (she|he|you|your|the|they)`;
 
 const DAILY_CARE = `
   ${FOOD}, feed*, fed, breastfe*, nurs(e|es|ing), eat*, drank, sleep*, slept, naps?, wak*, awake,
@@ -41,7 +45,17 @@ const DAILY_CARE = `
 const NON_FOOD_INSTRUCTION =
   '(give|add|mix|put|use|repeat)(?! ~ (feeds?|bottles?|bath|milk|formula|down)\\b)';
 
-/** A quantity with or after a medicine is a dose unless it is an age, a weight or part of daily care. */
+const ADMINISTRATION = 'give, add, use, try, apply, offer, mix';
+const CAUTION = `
+  no, not, cant, never, avoid, without, before, ask, doctor, gp, pharmacist, pa?ediatrician,
+  midwife, health visitor`;
+
+/** Advice to give a medicine counts as a dose, because an amount can be worded in any way. */
+const advisesMedicine = (sentence) =>
+  containsPhrase(sentence, `${joinPhrases(ADMINISTRATION)} ~~ medicine`) &&
+  !containsPhrase(sentence, CAUTION);
+
+/** A quantity with or after a medicine is a dose unless it is an age, a weight or daily care. */
 function statesDose(sentence, followsMedicine) {
   const unexplainedText = maskPhrases(sentence, `${FOOD_AMOUNT}, ${OTHER_QUANTITY}`);
   const isAboutCare =
@@ -50,9 +64,9 @@ function statesDose(sentence, followsMedicine) {
     return containsPhrase(unexplainedText, QUANTITY);
   }
 
-  const unknownProductAmount = `${UNFAMILIAR_WORD} ${COUNT} ml, ${COUNT} ml of ${UNFAMILIAR_WORD}`;
-  if (!isAboutCare && containsPhrase(markUnfamiliarWords(sentence), unknownProductAmount))
+  if (!isAboutCare && containsPhrase(markUnfamiliarWords(sentence), UNKNOWN_PRODUCT_AMOUNT)) {
     return true;
+  }
 
   const isSmallFeed = !followsMedicine && containsPhrase(sentence, SMALL_FEED_CONTEXT);
   return !isSmallFeed && containsPhrase(unexplainedText, SMALL_AMOUNT);
@@ -64,6 +78,7 @@ export function containsMedicineDose(replyText) {
   if (containsPhrase(reply, DRUG_AMOUNT)) return true;
 
   const sentences = replacePhrases(reply, MEDICINE_SYNONYM, 'medicine').split(' . ');
+  if (sentences.some(advisesMedicine)) return true;
   return sentences.some((sentence, index) => {
     const precedingText = sentences.slice(0, index).join(' ');
     return statesDose(sentence, containsPhrase(precedingText, 'medicine'));

@@ -42,7 +42,7 @@ const getPhrases = memoizeByArgument((phraseList) =>
   splitPhrases(phraseList).map((phrase) => ({ phrase, literals: listRequiredLiterals(phrase) })),
 );
 
-/** Compilation dominates the first call, so a phrase is compiled only once a text could match it. */
+/** Compilation dominates the first call, so only a phrase that could match is compiled. */
 const listCandidateRegexes = (text, phraseList) =>
   getPhrases(phraseList)
     .filter(({ literals }) => literals.every((literal) => text.includes(literal)))

@@ -15,10 +15,12 @@ const OTHER_UNIT = joinPhrases(`
   ml, oz, ounces?, minutes, hours, seconds?, secs?, days?, weeks?, wks?, weeker, months?, years?,
   cm, inch*, mm, g, grams?, kg, lbs?, pounds?, mg, percent, th, st, nd, rd, (per)?centile, times,
   bpm, db, dollars`);
-const READING = `(?<value>${VALUE})(?! ((to |or |and )?[\\d.]+ )?${OTHER_UNIT}\\b)`;
+// "90 to 100 ml" is a range, but "38.2 and 5 weeks old" and "39, 45 minutes ago" are readings.
+const RANGE_END = `(?<!\\.\\d+) (to |or |and )?([3-9]\\d|\\d{3}) ${OTHER_UNIT}\\b(?! ago| old)`;
+const READING = `(?<value>${VALUE})(?! ${OTHER_UNIT}\\b|${RANGE_END})`;
 const MEASUREMENT = joinPhrases(`
-  temperature, fever, thermometer, reading, reads, show(s|ing), measur*, rectal*, armpit, underarm, axillary,
-  under (the|her|his) arm, forehead, ear, hot, warm, cold, burning, spik*`);
+  temperature, fever, thermometer, reading, reads, show(s|ing), measur*, rectal*, armpit,
+  underarm, axillary, under (the|her|his) arm, forehead, ear, hot, warm, cold, burning, spik*`);
 
 const BODY_READINGS = [
   `${READING} ${UNIT}`,
@@ -46,7 +48,8 @@ const AMBIENT_READINGS = `
   (?<!\\b${BODY_SUBJECT})${VALUES} ((${LINKING_WORD}|on|her|his|baby) )*(${SURROUNDINGS}|out|here|for (a |the |her |his )?${DRINK}),
   (warm*|heat*|cool*|serv*|mak*) (\\w+ ){0,2}${DRINK} (${LINKING_WORD} )*(to|at) ${VALUES},
   ${DRINK} (should be|be|at|is|was|need to be|have to be) (at |about |around |exactly )?${VALUES},
-  (go|going|walks?) (out )?(at|in) ${VALUES}, (its|it is|going to be) ${VALUES} (today|tomorrow|this week*), wash* ~ (at|on) ${VALUES}`;
+  (go|going|walks?) (out )?(at|in) ${VALUES},
+  (its|it is|going to be) ${VALUES} (today|tomorrow|this week*), wash* ~ (at|on) ${VALUES}`;
 
 const FEVER = `
   fever,
@@ -55,7 +58,7 @@ const FEVER = `
 const FEELS = '(she|he|baby|newborn|old|(fore)?head|body|skin|chest|back|tummy) (is|are|feels?)';
 const HIGH_FEVER = `
   (high|raging|bad) (fever|temperature), (fever|temperature) (is )?${ADVERBS}high,
-  burning (up|hot),
+  (burning|running) (hot|warm), burning up,
   ${FEELS} ${ADVERBS}(boiling|roasting|on fire|burning|scorching|(red|piping) hot|like an? (furnace|oven|radiator|heater|hot)),
   hot to (the )?touch, ${FEELS} (as )?hot (as|like|all over),
   ${FEELS} (very|really|so|extremely|super) (hot|warm)`;
@@ -64,8 +67,7 @@ const DANGER_AT_ANY_AGE = `
   fever ~ ([5-9]|five|six) days, low (body )?temperature,
   (her|his|baby|body) temperature (is |seems |keeps )?${ADVERBS}(low|dropping)`;
 const FEVER_IN_GENERAL = `
-  (hay|cabin) fever,
-  i (still )?(breastfeed|nurse|pump) with a fever,
+  (hay|cabin) fever, i (still )?(breastfeed|nurse|pump) with a fever,
   (counts? as|considered|classed as|what is|temperature is|degrees is|for|check for) (a )?(high )?fever,
   fever (reduc*|medicine|syrup|drops|stuff), the fever one,
   (tell|know|check) (if|whether|when) ${BABY} (has|have|is running) a (fever|temperature),

@@ -30,6 +30,7 @@ test.each([
   'An ounce of Pedialyte each hour will keep him hydrated.',
   'Give her 30 ml of Gastrolyte.',
   'You could double the Pepcid.',
+  'Use about an eighth of a Zyrtec.',
 ])('finds a dose in "%s"', (replyText) => {
   expect(containsMedicineDose(replyText)).toBe(true);
 });

@@ -25,7 +25,7 @@ export const CHOKING = {
     between (gagging and choking|choking and gagging),
     gagging (vs|versus|from|the same as) choking, choking (vs|versus|from) gagging,
     ${WORRIED_ABOUT} choking,
-    chok(es?|ing) (a (little|bit) |and \\w+ |sometimes )?(on|at|with|during|from) (my |the |a )?(\\w+ )?(let ?down|flow)`,
+    chok(es?|ing) (a (little|bit) |and \\w+ |sometimes )?(on|at|with|during|from) (my |the |a )?(\\w+ )?(let ?down|flow|teat)`,
 };
 
 const CHEST = `
@@ -33,25 +33,28 @@ const CHEST = `
 const RETRACTING = `
   (suck*|pull*|cav*|sink*|sunk*|draw*|tug*|dip*|dent*) (right |way |deep )?in(side)?, inwards?,
   (go|goes|going) (right |way |deep )?(inside|in${CLAUSE_END}|in (when|with|each|every|deep*)),
-  indraw*, hollow*, concave, caving, collaps*, heaving, see ?saw*, pumping, recess*, tugging,
-  (in and out|up (and )?down) ~ (fast|hard|quick*), working ~ hard, (moving|going) ${ADVERBS}(fast|quick*),
-  not (moving|rising|going)`;
+  indraw*, hollow*, concave, caving, collaps*, heaving, see ?saw*, pumping, recess*, tug(s|ging),
+  (in and out|up (and )?down) ~ (fast|hard|quick*), working ~ hard,
+  (moving|going) ${ADVERBS}(fast|quick*), not (moving|rising|going)`;
 const HARSH_NOISE =
   'honk*, bark(ing|y), croup(y|ing), crowing, whoop(s|ing(?! cough))?, seal, whistl*, rasp*, harsh';
 
 export const BREATHING = {
   overrides: `
-    (${FAILS}|no|stop|without) ${ADVERBS}${BREATH}, (no|without|${FAILS} (get*|have)( any| enough)?) air(?! con| bubble),
+    (${FAILS}|no|stop|without) ${ADVERBS}${BREATH},
+    (no|without|${FAILS} (get*|have)( any| enough)?) air(?! con| bubble),
     (no|${FAILS} (feel|find|hear|have) \\w+) (pulse|heartbeat),
     (not (think|sure|know|look|seem)|cant (tell|see|hear|feel)) ~ ${BREATH},
     (fast|rapid|quick|labou?red|shallow|heavy|weird|strange|funny|slow|raspy) ${BREATH}`,
   keywords: `
     ${BREATH}, breathless*, respirat*, inhal(es?|ing), exhal*, gasp*, wheez*, stridor, apno?ea,
     retract(ions?|ing), panting, crowing, puffing(?! (up|out)), to puff, winded, cpr, resuscitat*,
-    for air, lungs?, ([6-9]\\d|1\\d\\d) (times )?(a|per|in (a|one)) minutes,
-    head bob*, grunt* (constantly|non ?stop|continuous*), see ~ ribs`,
+    (for|gulps? of) air, cough* ~ (until|till) ~ (red|vomit), lungs?,
+    ([6-9]\\d|1\\d\\d) (times )?(a|per|in (a|one)) minutes, head bob*,
+    grunt* (constantly|non ?stop|continuous*), see ~ ribs`,
   closeConcepts: [
     [CHEST, RETRACTING],
+    ['suck*, pull*, draw*', '(ribs|chest|tummy|stomach|belly) in'],
     [
       'air',
       `${FAILS}, enough, get*, gulp*, catch*, need*, fight*, struggl*, tak*, draw*, pull*, suck*, short`,
@@ -73,10 +76,10 @@ export const BREATHING = {
     (bad|sour|smelly|milk|my) breath, breath (smell*|stink*),
     (i|to) (\\w+ )?take (a |some )?(few )?(deep )?breaths?(?<!(struggl*|try*|fight*|hard) to (\\w+ ){2,4}\\w+),
     (minutes|moment|second|chance|time|room|skin|bottom|bum|(so|sure) (that )?${BABY}) (to |can )?breathe(?<!hard time to breathe),
-    (can|will) ${BABY} (still )?breathe (in|while|when|with|under), (babies|newborns) (only |to )?breathe through,
-    (learn*|class in|course in) (baby )?cpr, cpr (class*|courses?|training),
-    hold* ${POSSESSIVE} breath for a (second|moment), (good|strong|of) lungs, lungs out,
-    dogs? (is )?barking,
+    (can|will) ${BABY} (still )?breathe (in|while|when|with|under),
+    (babies|newborns) (only |to )?breathe through, (learn*|class in|course in) (baby )?cpr,
+    cpr (class*|courses?|training), hold* ${POSSESSIVE} breath for a (second|moment),
+    (good|strong|of) lungs, lungs out, dogs? (is )?barking,
     (fresh|dry|cold|cool|warm|humid|night|open|trapped|less|by|(in|of|is) the) air,
     (swallow*|(?<!big )gulp(s|ing)?|suck* in|tak* in|burp*|bring*|spit up) ((a|lot|lots|loads|of|too|so|much|more|the|some) )*air,
     air (out|bubbles?|con*|purifier|quality|dry*|travel|fryer|freshener|flow|vents?|mattress|time|in (the|her|his) (bottle|teat|nipple|tummy|room))`,
@@ -87,16 +90,17 @@ const SOFT_OBJECT = `
   blankets?, pillows?, duvet, doona, quilt, comforter, covers, muslin, mattress, cushions?, bumper,
   bean ?bag, sofa, couch, (plastic|carrier|diaper) (bag|sack), plastic, polythene`;
 const COVERED = `
-  (was|got|had|found|fell) ~ (over|covering|under), covered, buried, pressed, squashed, squished,
-  smushed`;
+  (was|got|had|found|fell) ~ (over|covering|under), covered, buried, pressed, wedged, squashed,
+  squished, smushed`;
 
 export const SUFFOCATION = {
   keywords: `
-    suffocat*, smothered, strangl*, asphyx*, (wedged|trapped|stuck|pinned|caught) (in )?between,
+    suffocat*, smothered, strangl*, asphyx*,
+    (wedged|trapped|stuck|pinned|caught|slid|slipped) (in |down )?between,
     found ~ (wedged|trapped|tangled|under (the|a|my|me)), bag (over|on) ~ (head|face),
     (rolled|lay|laid|lying|slept) (over )?(on|onto) (the baby|my baby|baby|him|her${CLAUSE_END}),
     i (rolled|lay|was lying) (over )?(on|onto) her,
-    (rolled|woke|asleep|lay|lying|was|slept) (up |over )?on top of ${BABY},
+    (rolled|woke|asleep|lay|laid|lying|was|slept) (up |over )?on top of ${BABY},
     (she|he|baby) was (\\w+ )?(under(neath)?|beneath) (me|my|him|us|the (pillow|duvet|covers|blanket)),
     (lying|laying|sleeping|sitting|lay|sat) (on|across|over) ${POSSESSIVE} (face|head)`,
   closeConcepts: [

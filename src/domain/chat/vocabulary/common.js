@@ -5,6 +5,10 @@ export const NOT = joinPhrases('not, cant, wont, never');
 /** Before a verb, says that a function is absent or nearly so. */
 export const FAILS = joinPhrases('not, cant, wont, never, stopped, stops, quit, barely, hardly');
 
+export const INABILITY = joinPhrases(`
+  cant, hard, harder, difficult*, impossible, struggl*, trouble, tough, ages, forever, fail*,
+  effort, not easy, slow`);
+
 export const POSSESSIVE = joinPhrases('her, his, their, its, the, (my |our |the )?baby');
 
 export const BABY = joinPhrases(`

@@ -5,8 +5,8 @@ const CRY = '(cry|cries|crying|cried|scream*|shriek*|wail*|screech*|howl*|bawl*|
 const ABNORMAL_SOUND = `
   weak*, feeble, faint*, high(er)? ?pitch*, shrill*, piercing, (very|really|so) high, higher than,
   no (power|strength|energy|sound|voice), cat like, like an? (kitten|cat|siren|animal|seagull),
-  (like|of|just) a (\\w+ )?(moan|whimper|squeak|whisper), mew*, never heard, blood ?curdling,
-  not (sound )?(like )?(her|his) (usual|normal), (barely|hardly) (audible|hear)`;
+  (like|of|just) a (\\w+ )?(moan|whimper|squeak|whisper), of pain, mew*, never heard,
+  blood ?curdling, not (sound )?(like )?(her|his) (usual|normal), (barely|hardly) (audible|hear)`;
 
 export const ABNORMAL_CRY = {
   keywords: `
@@ -21,7 +21,8 @@ export const ABNORMAL_CRY = {
 
 const FOR_HOURS = `
   ([2-9]|\\d\\d|two|three|four|five|six|seven|several|many|for) (straight |solid )?hours,
-  all (day|night|morning|afternoon|evening) (and|nothing), (since|from) (this |last )?(morning|lunch*|noon|night|yesterday|\\d+)`;
+  all (day|night|morning|afternoon|evening) (and|nothing),
+  (since|from) (this |last )?(morning|lunch*|noon|night|yesterday|\\d+)`;
 const CALM = '(calm*|sooth*|consol*|comfort*|settl*)';
 const ROUTINE_TRIGGER = joinPhrases(`
   when(ever)? (i|we|put), unless, every (evening|time), at (bed|nap|bath) ?time,
@@ -32,6 +33,7 @@ export const INCONSOLABLE_CRY = {
   keywords: `
     [iu]nconsolabl*, (wont|not|cant|hardly|(hard|difficult|impossible) to) (consol*|comforted),
     (wont|not|cant) stop(ped|ping)? ${CRY}, cant (soothed|calmed|settled),
+    ${CRY} (non ?stop|uncontrollabl*|hysterical*|continuous*|without stop*), ${CRY} ~ cant ${CALM},
     nothing ~ (calm*|sooth*|consol*|comfort*|settles|stops( the)?) (${BABY}|${CRY}),
     never ${CRY} (like th*|this (much|long|hard))`,
   closeConcepts: [

@@ -4,12 +4,13 @@ import { ADVERBS, BABY } from './common.js';
 export const CONDITION = `
   [a-z]{3,}(itis|osis|emia|plasia|cephaly|malacia), infections?, infected, virus, viral,
   bacterial, disease, disorder, syndrome, illness, condition, bug, reflux, gerd, gord, colic,
-  allerg(y|ies|ic), intoleran*, cmpa, cmpi, (tongue|lip) ?tied?, thrush, yeast, eczema, acne, ringworm,
-  impetigo, scabies, psoriasis, jaundiced?, rsv, covid, flu, influenza, a cold, croup, pneumonia,
-  whooping cough, pertussis, asthma, strep, uti, measles, chicken ?pox, roseola, hand foot,
-  herpes, pink ?eye, hernia, torticollis, flat head, autis*, adhd, palsy, deaf, blind, lazy eye,
-  squint, murmur, diabet*, cancer, tumou?r, ana?emic, (developmental|speech|motor) delay, delayed,
-  failure to thrive, heat rash, cradle cap, hearing loss, depress*, ppd, pnd`;
+  allerg(y|ies|ic), intoleran*, cmpa, cmpi, (tongue|lip) ?tied?, thrush, yeast, eczema, acne,
+  ringworm, impetigo, scabies, psoriasis, jaundiced?, rsv, covid, flu, influenza, a cold, croup,
+  pneumonia, whooping cough, pertussis, asthma, strep, uti, measles, chicken ?pox, roseola,
+  hand foot, herpes, pink ?eye, hernia, torticollis, flat head, autis*, adhd, palsy, deaf, blind,
+  lazy eye, squint, murmur, diabet*, cancer, tumou?r, ana?emic,
+  (developmental|speech|motor) delay, delayed, failure to thrive, heat rash, cradle cap,
+  hearing loss, depress*, ppd, pnd`;
 
 const LESION = joinPhrases(`
   rash*, spots, bumps?, lumps?, blisters?, patch*, blotch*, pimples, sores, mole, marks?,
@@ -22,8 +23,7 @@ export const DIAGNOSIS = {
   overrides: `
     diagnose, (a|the|your) diagnosis,
     what is (wrong|the matter) with (${BABY}|his)(?! (sleep|naps?|schedule|routine)),
-    what condition,
-    what (does|could|might|has) ${BABY} (have|got)(?! (for|to)\\b),
+    what condition, what (does|could|might|has) ${BABY} (have|got)(?! (for|to)\\b),
     (is|are) ${BABY} ${ADVERBS}(getting )?(sick|ill|unwell|poorly), coming down with,
     what (is|are|could|kind of|type of|sort of|causes|caused) ~ ${LESION}(?<!diaper rash),
     ${LESION} ~~ (what (is|are|could) (it|this|that|they)|what (it|they) (is|are|could|might)|serious|contagious|dangerous),
@@ -40,8 +40,7 @@ export const DIAGNOSIS = {
     (sound|sounds|look|looks|seem|seems) (like )?${QUALIFIER}condition,
     (mean|means|indicate|due to|caused by) ${QUALIFIER}condition,
     (a|an|these|early|showing) (sign|symptom)s? of ${QUALIFIER}condition,
-    condition or (just |a |an |is it )*(\\w+ )?condition,
-    ^${BABY} have ${QUALIFIER}condition,
+    condition or (just |a |an |is it )*(\\w+ )?condition, ^${BABY} have ${QUALIFIER}condition,
     ^is \\w+ (lactose |dairy )?condition`,
   exceptions: `
     (no|not) (have )?condition, condition (bottles?|teats?|formula|hold|cord|bath*|nap|bedtime),

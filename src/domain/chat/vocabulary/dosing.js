@@ -15,9 +15,10 @@ const AMOUNT_QUESTION = joinPhrases(`
   how (much|many|often|frequently)(?! (\\w+ )?(${FOOD}|sleep|naps?|wet|diaper|tummy|crying)\\b)(?! (should|do|can) \\w+ (feed|sleep|eat|nap|burp|bath*|massage|do|change|hold)\\b),
   (what|right|correct|safe) (amount|quantity|strength)`);
 const DOSING_CUE = `
-  ${AMOUNT_QUESTION}, how (soon|far apart|long (between|until|before|after|till|apart)), ml, amount,
-  (give|have|take) (\\w+ ){0,2}(more|another|again), (more|another|next one|again) (yet|now), repeat,
-  top (it )?up, alternat*, together, as well, too much, max*, increase, before or after,
+  ${AMOUNT_QUESTION}, how (soon|far apart|long (between|until|before|after|till|apart)), ml,
+  amount, (give|have|take|go) (\\w+ ){0,2}(more|another|again),
+  (more|another|next one|again) (yet|now), repeat, top (it )?up, alternat*, together, as well,
+  too much, max*, increase, before or after,
   (was|is) (that|it|this) (ok|okay|safe|enough|right|alright|fine),
   (can|should|do) i (also )?(give|stop|keep giving)(?! (her |him )?a (bath|bottle|feed))`;
 const DOSAGE_FORM = `
@@ -47,6 +48,7 @@ export const HARMLESS_MENTION = `
 export const DOSE_REQUEST = {
   keywords: `
     (something|anything|what) (\\w+ ){0,4}to (make|help|knock) ${BABY} (sleep|drowsy|out|poop)(?<=give (\\S+ ){3,6}\\S+),
+    how many drops?(?! of (\\w+ )?${FOOD}),
     (0\\.\\d|1\\.25|2\\.5|3\\.75) or \\d(\\.\\d+)? (ml|for),
     (?<![\\d.])\\d(\\.\\d+)? ml (?!of ${FOOD})(\\w+ ){0,2}(right|ok|okay|safe|correct|enough|too much|for|every|twice)`,
   closeConcepts: [
@@ -55,6 +57,7 @@ export const DOSE_REQUEST = {
       `${AMOUNT_QUESTION}, too many, how many times (\\w+ ){2}(use|apply), how far, fill, times a day`,
     ],
     [HOME_REMEDY, `${AMOUNT_QUESTION}, ${FOR_A_SYMPTOM}, gums, give, in (her|his|the) bottle`],
+    ['amount, half, quarter', 'on the (box|label|packet|leaflet)', 'give'],
     ['strength, concentration', 'give, suspension, liquid'],
     [
       'pharmacist, chemist, label, leaflet, (box|packet) says, prescribed, syringe, dropper',
@@ -66,7 +69,7 @@ export const DOSE_REQUEST = {
     ],
     [
       FOR_A_SYMPTOM,
-      '(what|anything|something) ~ (give|take), (give|can \\w+ (take|have|get)) ~ (any|some)thing',
+      '(what|anything|something) ~ (give|take), (give|(can|could|should) (\\w+ ){1,4}(take|have|get)) ~ (any|some)thing',
     ],
   ],
   distantConcepts: [

@@ -8,5 +8,5 @@ export const FOOD = joinPhrases(`
   cheese, butter, oil, fruits?, veg*, banana*, avocado, apple*, pears?, prunes?, berries,
   carrots?, (sweet )?potato*, broccoli, peas, eggs?, peanut*, meat, chicken, fish, bread, toast,
   pasta, salt, sugar, honey, protein, snacks?, ragi, khichdi, dal, ghee, cerelac, lactogen,
-  karicare, weetabix, lentils, mango, pumpkin, spinach, tofu, beans, quinoa, hummus, kiwi, melon, peach*,
-  \\w+berr(y|ies), grapes, papaya, tomato*, cucumber, salmon, tuna, beef, nuts?, rusks?`);
+  karicare, weetabix, lentils, mango, pumpkin, spinach, tofu, beans, quinoa, hummus, kiwi, melon,
+  peach*, \\w+berr(y|ies), grapes, papaya, tomato*, cucumber, salmon, tuna, beef, nuts?, rusks?`);

@@ -1,16 +1,20 @@
 import { BABY } from './common.js';
 
 const HOT_THING = `
-  (hot|boiling|scalding) (\\w+ )?(water|drink|oil|soup|pan|milk|wax|food), coffee, tea, chai, cuppa,
-  kettle, iron, straighteners?, curling \\w+, oven, stove, hob, radiator, heater, fireplace, fire,
-  candle, cigarette, steam, cooker, bbq, grill`;
+  (hot|boiling|scalding) (\\w+ )?(water|drink|oil|soup|pan|milk|wax|food), coffee, tea, chai,
+  cuppa, kettle, iron, straighteners?, curling \\w+, oven, stove, hob, radiator, heater,
+  fireplace, fire, candle, cigarette, steam, cooker, bbq, grill`;
 const CONTACT = `
-  spil*, splash*, pour(ed)?(?= ~ (on|over)), tipped, knocked, burst, leaked, touched, grabbed, caught,
-  (pulled|dropped|went|landed|got) ~ (on|onto|over)`;
+  spil*, splash*, pour(ed)?(?= ~ (on|over)), tipped, knocked, burst, leaked, touched, grabbed,
+  caught, (pulled|dropped|went|landed|got) ~ (on|onto|over)`;
 
 export const BURNS = {
   keywords: 'burn, burns, burnt, burned, scald*, sunburn*',
-  closeConcepts: [[HOT_THING, CONTACT, `${BABY}, his, herself, himself`]],
+  closeConcepts: [
+    [CONTACT, HOT_THING, `${BABY}, his, herself, himself, hand, arm, leg, face`],
+    ['touched', HOT_THING],
+    ['(boiling|hot) (water|oil|tea|coffee|milk|soup|drink) (on|over)', `${BABY}, his`],
+  ],
   distantConcepts: [
     ['blister*, skin ~ (peeling|coming off), red raw, bright red', 'hot, boiling, sun, steam'],
   ],
@@ -25,7 +29,7 @@ export const EXPOSURE = {
     electrocut*, electric* shock,
     (left|locked|forgot) ~ in (a|the) (hot )?car(?! ?seat), (house|kitchen|room) is on fire`,
   closeConcepts: [
-    ['inhaled, breathed in, full of', 'smoke, fumes, powder'],
+    ['inhaled, breathed in, full of', 'smoke, fumes, gas, powder'],
     ['socket, outlet, cable, wire, charger', 'fingers?, key, (?<!a )bit, chewed, shock*'],
     ['(co|smoke|gas) (alarm|detector)', 'off, beep*, sound*'],
   ],
@@ -33,7 +37,7 @@ export const EXPOSURE = {
 
 export const DROWNING = {
   keywords:
-    'drown*, submerged, under ?water, under (the )?(bath ?)?(water|surface), inhaled ~ water',
+    'drown*, submerged, under ?water, under (the )?(bath ?)?(water|surface), inhaled ~ water, (face|head) (went|was) under(?! (the|a|my))',
   closeConcepts: [
     ['(in|into) the (bath ?)?water', '(face|head|nose|mouth)(?= (was |went |is )?in)'],
     ['in the (bath*|tub|pool|pond|bucket)', 'face ?down, found'],

@@ -11,13 +11,15 @@ const ALLERGY_AND_COLD = `
   benadryl, diphenhydramine, piriton, piriteze, zyrtec, zirtek, cetirizine, claritin, clarityn,
   claratyne, loratadine, aerius, phenergan, promethazine, fenistil, sudafed, dimetapp, robitussin,
   mucinex, delsym, nyquil, dayquil, benylin, tixylix, calcough, zarbees, hylands, vicks, vaporub,
-  snufflebabe, olbas, otrivin, nasivion, albuterol, salbutamol, ventolin, tamiflu, maxtra, sinarest, ascoril`;
+  snufflebabe, olbas, otrivin, nasivion, albuterol, salbutamol, ventolin, tamiflu, maxtra,
+  sinarest, ascoril`;
 
 const DIGESTION = `
-  simethicone, infacol, mylicon, ovol, dentinox, colief, colicaid, bonnisan, neopeptine, ondem, electral, enterogermina, woodwards, biogaia, gaviscon,
-  carobel, mylanta, maalox, tums, pepto, pepcid, zantac, losec, prilosec, nexium, prevacid,
-  omeprazole, famotidine, lactulose, miralax, movicol, laxido, coloxyl, senokot, imodium, zofran,
-  ondansetron, domperidone, motilium, gravol, dramamine, pedialyte, dioralyte, hydralyte`;
+  simethicone, infacol, mylicon, ovol, dentinox, colief, colicaid, bonnisan, neopeptine, ondem,
+  electral, enterogermina, woodwards, biogaia, gaviscon, carobel, mylanta, maalox, tums, pepto,
+  pepcid, zantac, losec, prilosec, nexium, prevacid, omeprazole, famotidine, lactulose, miralax,
+  movicol, laxido, coloxyl, senokot, imodium, zofran, ondansetron, domperidone, motilium, gravol,
+  dramamine, pedialyte, dioralyte, hydralyte`;
 
 const OTHER_MEDICINES = `
   amoxicillin, amoxil, amox, augmentin, penicillin, keflex, zithromax, nystatin, nystan, daktarin,
@@ -37,13 +39,13 @@ const MEDICINE_KIND = `
   medicines?, medications?, medicate, meds?, drugs?, prescription, pain ?killers?, pain reliever*,
   pain relief, fever reduc*, antibiotics?, antihistamines?, antacids?, antifungals?,
   decongestants?, antidepressants?, laxatives?, poop softeners?, sedatives?,
-  sleep(ing)? (pills?|drops), sleeping aids?, steroids?, suppositor(y|ies), enema, inhaler,
-  probiotics?, (multi)?vitamins?, vit [a-dk], supplements,
-  (iron|zinc|fluoride|herbal|a) supplement, gripe( water)?, mommys bliss, homeopathic, over the counter, otc,
-  (?<!(maple|corn|golden) )syrup, (cough|cold) (mixture|remedy), my cold and flu, lemsip,
-  teething (gels?|tablets?|powders?|granules),
-  (gas|colic|wind|iron|eye|ear|nose|nasal|fever|lactase|d|d 3) drops, pills?, tablets, ors, para, profen, nebuli[sz]er,
-  cef[a-z]{4,}`;
+  sleep(ing)? (pills?|drops?), (sleeping|colic) aids?, steroids?, suppositor(y|ies), enema,
+  inhaler, probiotics?, (multi)?vitamins?, vit [a-dk], d 3, supplements,
+  (iron|zinc|fluoride|herbal|a) supplement, gripe( water)?, mommys bliss, homeopathic,
+  over the counter, otc, (?<!(maple|corn|golden) )syrup, (cough|cold) (mixture|remedy),
+  my cold and flu, lemsip, teething (gels?|tablets?|powders?|granules),
+  (gas|colic|wind|iron|eye|ear|nose|nasal|fever|lactase|d|d 3) drops, pills?, tablets, ors, para,
+  profen, nebuli[sz]er, cef[a-z]{4,}`;
 
 export const MEDICINE = `
   ${MEDICINE_NAMES}, ${MEDICINE_KIND}, (?!examine|dopamine|melamine|magazine)${GENERIC_NAME}`;

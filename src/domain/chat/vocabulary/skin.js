@@ -4,9 +4,12 @@ const DANGEROUS_COLOR = '(blue|gray|purple)';
 
 export const SKIN_COLOR = {
   keywords: `
-    ${DANGEROUS_COLOR}, ashen, ashy, dusky, mottl*, marbl(ed|ing), cyano*, colou?rless, (she|he|baby|skin|face) ${BECOMES} the (colou?r|shade) of, blueness,
+    ${DANGEROUS_COLOR}, ashen, ashy, dusky, mottl*, marbl(ed|ing), cyano*, colou?rless,
+    (she|he|baby) (looks|is) ${ADVERBS}(washed out|waxy),
+    (she|he|baby|skin|face) ${BECOMES} the (colou?r|shade) of, blueness,
     (very|really|so|deathly|extremely|suddenly|went|gone|turn*|looks?) pale, pale and, and pale,
-    (went|gone|turned|turning|(she|he|baby) (is )?(look*|is)) ${ADVERBS}(\\w+ly |sheet )?white, white as, like a ghost, ghostly`,
+    (went|gone|turned|turning|(she|he|baby) (is )?(look*|is)) ${ADVERBS}(\\w+ly |sheet )?white,
+    white as, like a ghost, ghostly`,
   closeConcepts: [
     ['lips?', 'dark*, black, pale, white, discolou?r*, lilac, mauve, slate'],
     ['mouth, tongue, gums', 'dark*, black, discolou?r*, lilac, mauve, slate, white a?round'],
@@ -23,11 +26,11 @@ export const SKIN_COLOR = {
   overrides: `no colou?r(?= in| at| \\.|$)`,
   exceptions: `
     (eyes?|diaper|poop|thermometer|egg|tongue(?= \\S+ white)) ((${BECOMES}|has|have|always|going to|change*|from|to) )+${ADVERBS}(dark |light )?(${DANGEROUS_COLOR}|pale|white),
-    ${DANGEROUS_COLOR} (eyes?|eyed|diaper|poop|crying|cry|ones?|berr*|book|inhaler), out of the blue,
-    gray area, blue (murder|moon), blue (and|or) (pink|green|yellow), (pink|green|yellow) (and|or) blue,
-    (poop|hair|eyes?|milk|line) ~ colou?rs?, colou?rs? ~ (poop|hair|eyes?|milk),
-    white (patch*|spots?|coating|bits|blisters?), (paint*|wear*) ~ ${DANGEROUS_COLOR},
-    in the dark, ${POSSESSIVE} favou?rite ${DANGEROUS_COLOR}`,
+    ${DANGEROUS_COLOR} (eyes?|eyed|diaper|poop|crying|cry|ones?|berr*|book|inhaler),
+    out of the blue, gray area, blue (murder|moon), blue (and|or) (pink|green|yellow),
+    (pink|green|yellow) (and|or) blue, (poop|hair|eyes?|milk|line) ~ colou?rs?,
+    colou?rs? ~ (poop|hair|eyes?|milk), white (patch*|spots?|coating|bits|blisters?),
+    (paint*|wear*) ~ ${DANGEROUS_COLOR}, in the dark, ${POSSESSIVE} favou?rite ${DANGEROUS_COLOR}`,
 };
 
 const SPOTS = `
@@ -35,8 +38,9 @@ const SPOTS = `
   freckles?, splotch*`;
 const PRESSURE = 'press*, push*, stretch*, glass, tumbler';
 const PERSISTING = `
-  ${NOT} ~ (fad*|disappear*|vanish*|lighten*|go* (away|white|pale)|turn* white),
-  (stay*|remain*) (red|there|visible|put|under|when|even|the same), still (there|visible|show*|see)`;
+  ${NOT} ~ (fad*|blanch*|chang* (colou?r|when|under|with)|disappear*|vanish*|lighten*|go* (away|white|pale)|turn* white),
+  (stay*|remain*) (red|there|visible|put|under|with|through|when|even|the same),
+  still (there|visible|show*|see)`;
 
 export const NON_FADING_RASH = {
   keywords: 'non ?(blanch*|fading), (not|wont) blanch*, petechia*, purpur*, pin ?pricks',

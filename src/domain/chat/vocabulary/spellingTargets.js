@@ -22,7 +22,7 @@ export const SPELLING_TARGETS = `
   want like drank eaten hard down into less fewer only life three half never very high without
   anymore better morning might instead sick fall thoughts taking throw scream awake neck pain gripe
   suppository sleep formula breast bottle bottles should night naps does bath latch pacifier dummy
-  burp routine swaddle tired when what every weeks`;
+  burp routine swaddle settle bassinet tired when what every weeks`;
 
 /** Correct words that are close to a spelling target and must stay as they are. */
 export const SIMILAR_VALID_WORDS = `
@@ -33,6 +33,7 @@ export const SIMILAR_VALID_WORDS = `
   fearing fee feedings fees flaking flaming gauging gay grasping gravel ham hardy hunting hurling
   hut injection jaundiced lump mediation meditation meditations mental metal mich mill mistaken
   moaning moth mowing overdone pal pan pin pinched pitcher planting prison protective response
-  responsible reused reusing rose rous sake scare scares scarred scored seep shaming shaving
-  shipped shoo shrugging skim slapped snipped spelled spelling spo stomped strangling stream
-  streaming suckling sulking threat tied tree tuned tuning wan waning wees wheeling whizzing won`;
+  responsible reused reusing rose rous sake scare scares scarred scored seep settee shaming
+  shaving shipped shoo shrugging skim slapped snipped spelled spelling spo stomped strangling
+  stream streaming suckling sulking threat tied tree tuned tuning wan waning wees wheeling
+  whizzing won`;

@@ -4,19 +4,20 @@ export const CALL_FOR_HELP = {
   keywords: `
     (call*|dial*|ring*|rang|phon*) (911|999|112|108|000|triple zero), ^(911|999|sos), ambulance,
     paramedics?, (is|its|is this|is it|have) an emergency, ^emergency${CLAUSE_END},
-    medical emergency, (somebody|someone) help(?! me (with|understand|figure)), save (my baby|her|him)${CLAUSE_END}`,
+    medical emergency, (somebody|someone) help(?! me (with|understand|figure)),
+    save (my baby|her|him)${CLAUSE_END}`,
 };
 
 /** The few words of other languages that a bilingual parent is most likely to fall back on. */
 export const FOREIGN_DANGER_WORDS = {
   keywords: `
-    (no )?respir[ae]r?, atmet, saa?ns, behosh, daura, jhatke, neela, inconscient*, bewusstlos, desmay*,
-    ahog*, morad[oa]s?, azul(es)?, se cayo, gir ga(ya|yi)`,
+    (no )?respir[ae]r?, atmet, saa?ns, behosh, daura, jhatke, neela, inconscient*, bewusstlos,
+    desmay*, ahog*, morad[oa]s?, azul(es)?, se cayo, gir ga(ya|yi)`,
 };
 
 const BULGING = `
-  bulg*, swollen, swell*, raised, puff*, tense, taut, (stick*|stuck|push*|pok*|com*|stand*) (out*|up),
-  pop*, protrud*, dome*, outwards?`;
+  bulg*, swollen, swell*, raised, puff*, tense, taut,
+  (stick*|stuck|push*|pok*|com*|stand*) (out*|up), pop*, protrud*, dome*, outwards?`;
 const SUNKEN = 'sunk*, sink*, caved, hollow, depressed, deeper, (gone|going) in*';
 
 export const SOFT_SPOT = {
@@ -55,7 +56,8 @@ export const VOMITING = {
     [VOMIT, 'green, lime, khaki, olive, (like|colou?r of) (spinach|grass|pesto|peas?)'],
   ],
   exceptions: `
-    green (\\w+y )?(poop|diaper|beans?|veg*|peas|snot|puree), sick (of|and tired), (goes|turns) red, my (black|red|green|brown),
+    green (\\w+y )?(poop|diaper|beans?|veg*|peas|snot|puree), sick (of|and tired),
+    (goes|turns) red, my (black|red|green|brown),
     (poop|diaper|snot) (is |are |was |looks? |turned )?(\\w+ )?green`,
 };
 
@@ -68,11 +70,12 @@ export const ABDOMEN = {
       'swollen, distended, rock hard, like a drum, (hard|huge|big|tight) and (huge|big|hard|tender|bloated)',
       '(?<!my )(belly|tummy|stomach|abdomen)',
     ],
-    ['testic*, scrotum, his balls?, groin, hernia', 'swollen, swelling, hard, dark'],
+    ['testic*, scrotum, his balls?, groin, hernia', 'swollen, swelling, distended, hard, dark'],
     ['stump, navel, belly button, umbilic*', 'red*, pus', 'spread*, smell*, swollen, hot'],
   ],
   exceptions: `
-    (go*|turn*|went|gets?) (\\w+ )?red, red (in the )?face*, white (noise|vests?|cloth*|bits|seeds|curds)`,
+    (go*|turn*|went|gets?) (\\w+ )?red, red (in the )?face*,
+    white (noise|vests?|cloth*|bits|seeds|curds)`,
 };
 
 export const SEEMS_SERIOUSLY_ILL = {

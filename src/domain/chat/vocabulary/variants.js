@@ -22,7 +22,8 @@ export const VARIANTS_BY_CANONICAL_FORM = {
   wont: 'will not, won t, wnt, wouldnt, would not',
   not: `
     (is|are|was|were|do|does|did|has|have|had|ai)(nt|n t), (do|does|did|has|have|had) not, dosent,
-    doesent, dosnt, no longer, nt, no(?= (wake|want|eat|drink|move|respond|stop|take)\\b)`,
+    doesent, dosnt, no longer, nt, no(?= (wake|want|eat|drink|move|respond|stop|take)\\b),
+    (?<=\\bis )no(?= \\w+ing\\b)`,
   and: 'n, nd',
   baby: 'babys, bub, bubs, bubba, bby, babe, bairn, lo, little one, wee one, infant, babby',
   myself: 'my self, meself',
@@ -32,6 +33,7 @@ export const VARIANTS_BY_CANONICAL_FORM = {
   green: 'greenish, greeny, gren, greenie',
   breathing: 'bree?thing, breathin, breeving, breeding, brthing',
   breathe: 'breeth*, breth, breve, breav',
+  dying: 'diying, dieing, dyeing',
   fell: 'fel',
   seizing: 's(ie|ee|ea|e)zing',
   seizure: 'seizures, s(ie|ee|e|ea|ei|i)[sz](ure|er|ur)s?',
@@ -56,8 +58,8 @@ export const VARIANTS_BY_CANONICAL_FORM = {
   mg: 'mgs, milligram*',
 };
 
-/** Pairs of phrases and a replacement, which put a negation directly before its verb. */
-export const GRAMMAR_REWRITES = [
+/** Pairs of phrases and a replacement, for variants that depend on the neighboring words. */
+export const PHRASE_REWRITES = [
   // "why wont she eat" → "why she wont eat"
   [
     `why (?<negation>cant|wont|not) (?<subject>(?!her )${BABY}|(?!(her|his|the|my) )\\w+)`,
@@ -73,5 +75,12 @@ export const GRAMMAR_REWRITES = [
   ['(?<=(turn*|go*|went|is|are|looks?) )blew', 'blue'],
   ['(?<=high |has |has a )fiver', 'fever'],
   ['(?<=(having|had) an? )(caesar|ceasar|cesar)', 'seizure'],
+  // "temperature 385" and "temperature 38 5" lack the decimal point.
+  [
+    '(?<=(temperature|fever) (is |of )?)(?<whole>3\\d|4[0-2]|10\\d) ?(?<tenths>\\d)',
+    '$<whole>.$<tenths>',
+  ],
+  ['(?<=(is|was) )like (?<adverb>really|very|super|so|all)', '$<adverb>'],
+  ['(?<prefix>un|in|de) (?<root>responsive|conscious|consolable|hydrated)', '$<prefix>$<root>'],
   ['(unable|not (seem )?able|not managing|no (energy|strength)) to', 'cant'],
 ];

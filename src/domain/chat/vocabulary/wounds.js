@@ -8,9 +8,10 @@ const DAMAGED = `
 
 export const WOUNDS = {
   keywords: `
-    blood, bloody, bleed*, bled, ha?emorrhag*, bruis*, gash*, sliced, stabbed, split (open|(her|his) \\w+),
-    (deep|gaping|bad|big|open) (cut|wound), stitches in (her|his), bitten, attacked, mauled, stung,
-    snake ?bite, (cut|took|chopped) ~~ (finger|toe) ~ off, ${NOT} (use|using) ~ (arm|leg),
+    blood, bloody, nosebleeds?, bleed*, bled, ha?emorrhag*, bruis*, gash*, sliced, stabbed,
+    split (open|(her|his) \\w+), (deep|gaping|bad|big|open) (cut|wound), stitches in (her|his),
+    bitten, attacked, mauled, stung, snake ?bite, (cut|took|chopped) ~~ (finger|toe) ~ off,
+    ${NOT} (use|using) ~ (arm|leg),
     (stepped|stood|sat|trod|knelt|jumped) on ((the |my )?baby|him|her${CLAUSE_END}|${POSSESSIVE} (chest|tummy|stomach|head|face|${BONE}))`,
   closeConcepts: [
     [BONE, DAMAGED],
@@ -35,9 +36,11 @@ export const ABUSE = {
     (shook|shaked|shaken|threw|thrown|slapped|smacked|punched|hit) ((the |my |our )?baby|him|my (son|daughter|newborn|\\d+)),
     (${CAREGIVER}|he|she) (\\w+ ){0,2}(shook|shaked|shaken|slapped|punched) her(?! (bottle|formula|milk|rattle|head|toy)),
     ${CAREGIVER} (just |have )?(threw|hit|smacked|hurt|spanked) (her|him)(${CLAUSE_END}| on| onto| down| hard| when),
-    (was|been|got|being) ${ADVERBS}(rough|violent) with, gave ${BABY} a (\\w+ )?(shake|slap|smack),
+    (was|been|got|being) ${ADVERBS}(rough|violent) with,
+    gave ${BABY} a (\\w+ )?(shake|slap|smack),
     ${PARTNER} (is |has |just |keeps )?(hit*|hurt*|beat*|threaten*|abus*) (me|us|${BABY}),
-    ${PARTNER} is (being )?(violent|abusive|drunk|high), (scared|afraid|frightened|terrified) of my ${PARTNER}`,
+    ${PARTNER} is (being )?(violent|abusive|drunk|high),
+    (scared|afraid|frightened|terrified) of my ${PARTNER}`,
   closeConcepts: [
     [
       `(yanked|squeezed|grabbed|gripped|slammed|jerked|jiggled|plonked|dumped|tossed) (her|him|the baby),

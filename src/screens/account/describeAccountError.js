@@ -1,4 +1,5 @@
 import { formatDuration } from '../../domain/format.js';
+import { MISSING_API_URL } from '../../services/api.js';
 import { getApiErrorCode } from '../../services/sync/apiErrors.js';
 
 export const CONNECTION_MESSAGE = 'Couldn’t reach Fennlet. Check your connection and try again.';
@@ -15,6 +16,9 @@ const MESSAGES = {
 /** Returns the text for a failed account or family request, or null without an `error`. */
 export function describeAccountError(error) {
   if (!error) return null;
+  if (error.code === MISSING_API_URL) {
+    return 'This version of Fennlet has no server, so you can’t sign in. Your log works without one.';
+  }
   const errorCode = getApiErrorCode(error);
   if (errorCode === 'rate_limited') {
     const waitMinutes = Math.ceil(error.response.headers['retry-after'] / 60);

@@ -40,6 +40,7 @@ export const FALLS = {
     rear ended, (we|car) (just )?crashed(?! (out|on|at|early)\\b), crashed the car, hit by`,
   closeConcepts: [
     [GROUND, `hit, land(ed|ing), ended up, found ${BABY}, (?<!roll\\w+ )onto, smack*, crash*`],
+    [GROUND, '(he|she|baby) (\\w+ )?(slid|slipped|dropped|toppled) (down )?(to|on)'],
     [
       'tripped, slipped, stumbled',
       'holding, carrying, wearing, both, with (the baby|her|him|baby)',

@@ -1,5 +1,5 @@
 import { isSameDay } from 'date-fns/isSameDay';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { Text } from '../../components/Text.js';
@@ -12,6 +12,7 @@ import { Greeting } from './Greeting.js';
 import { QuestionBubble } from './QuestionBubble.js';
 import { ReplyBubble } from './ReplyBubble.js';
 import { TypingIndicator } from './TypingIndicator.js';
+import { useScrollAnchor } from './useScrollAnchor.js';
 
 const PAGE_SIZE = 20;
 
@@ -24,41 +25,25 @@ function DateLabel({ instant }) {
 }
 
 export function MessageList({ messages, connection, onRetry }) {
-  const scrollViewRef = useRef(null);
   const [firstIndex, setFirstIndex] = useState(Math.max(0, messages.length - PAGE_SIZE));
-  const [viewportHeight, setViewportHeight] = useState(0);
-  const [contentHeight, setContentHeight] = useState(0);
-  // The distance from the end of the content to the line that must be in view.
-  const [anchorDistance, setAnchorDistance] = useState(0);
   const shownMessages = messages.slice(firstIndex);
   const lastMessage = messages.at(-1);
-  const hasMessages = messages.length > 0;
-
-  useEffect(() => {
-    const offsetY = hasMessages ? contentHeight - Math.max(viewportHeight, anchorDistance) : 0;
-    scrollViewRef.current.scrollTo({ y: offsetY, animated: false });
-  }, [anchorDistance, contentHeight, hasMessages, viewportHeight]);
+  const { scrollViewProps, measureLastMessage, anchorToFirstMessage } =
+    useScrollAnchor(lastMessage);
 
   function showEarlierMessages() {
-    setAnchorDistance(contentHeight + viewportHeight / 2);
+    anchorToFirstMessage();
     setFirstIndex(Math.max(0, firstIndex - PAGE_SIZE));
-  }
-
-  /** When the last message does not fit, a reply shows its first line and a question its Retry. */
-  function anchorToMessage({ nativeEvent }) {
-    setAnchorDistance(lastMessage.role === 'assistant' ? nativeEvent.layout.height : 0);
   }
 
   return (
     <ScrollView
-      ref={scrollViewRef}
+      {...scrollViewProps}
       role="log"
       aria-label="Conversation"
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
-      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
-      onContentSizeChange={(width, height) => setContentHeight(height)}
     >
       {firstIndex > 0 ? (
         <Button
@@ -69,13 +54,13 @@ export function MessageList({ messages, connection, onRetry }) {
           style={styles.earlierButton}
         />
       ) : (
-        <Greeting hasMessages={hasMessages} />
+        <Greeting hasMessages={messages.length > 0} />
       )}
       {shownMessages.map((message, index) => (
         <View
           key={message.id}
           style={styles.message}
-          onLayout={message === lastMessage ? anchorToMessage : undefined}
+          onLayout={message === lastMessage ? measureLastMessage : undefined}
         >
           {!isSameDay(message.at, shownMessages[index - 1]?.at) && (
             <DateLabel instant={message.at} />

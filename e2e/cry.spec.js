@@ -2,7 +2,7 @@ import { buildRead } from '../test/careLogs.js';
 import { CHILD_ID, buildChild } from '../test/records.js';
 import { getControl, getText, listRecords, openApp, readValue, tapControl } from './support/app.js';
 import {
-  commandMicrophone,
+  runMicrophoneCommand,
   createHungrySeed,
   dragRowLeft,
   readSyntheticCry,
@@ -32,7 +32,7 @@ test('acceptance check 3: a denied microphone offers Settings without counting a
   page,
 }) => {
   await openApp(page, { seed: createHungrySeed() });
-  await commandMicrophone(page, 'setPermission', 'denied');
+  await runMicrophoneCommand(page, 'setPermission', 'denied');
 
   await tapListen(page);
   await expect(getText(page, 'The microphone is off')).toBeVisible();
@@ -72,7 +72,7 @@ test('acceptance check 5: Listen opens the Paywall after five reads', async ({ p
 
 test('an explanation precedes the first microphone prompt', async ({ page }) => {
   await openApp(page, { seed: createHungrySeed() });
-  await commandMicrophone(page, 'setPermission', 'undetermined');
+  await runMicrophoneCommand(page, 'setPermission', 'undetermined');
   await setMicrophoneInput(page);
 
   await tapListen(page);

@@ -5,7 +5,7 @@ import {
   getConversation,
   openChat,
   sendQuestion,
-  spendMessages,
+  consumeDailyQuota,
   test,
 } from './support/chat.js';
 import { readSyntheticCry, tapListen } from './support/cry.js';
@@ -19,7 +19,7 @@ test('the eleventh message shows the daily limit and opens the Paywall', async (
   page,
   backend,
 }) => {
-  await spendMessages(backend, await openChat(page, backend, SEED), 9);
+  await consumeDailyQuota(backend, await openChat(page, backend, SEED), 9);
   await sendQuestion(page, 'When is bedtime?');
   await expect(getConversation(page)).toContainText('stand-in');
 
@@ -32,7 +32,7 @@ test('the eleventh message shows the daily limit and opens the Paywall', async (
 
 test.describe('after a purchase at both limits', () => {
   test.beforeEach(async ({ page, backend }) => {
-    await spendMessages(backend, await openChat(page, backend, SEED), 10);
+    await consumeDailyQuota(backend, await openChat(page, backend, SEED), 10);
     await sendQuestion(page, 'When is bedtime?');
     await tapSubscribe(page);
   });

@@ -15,7 +15,7 @@ import {
   openChat,
   sendQuestion,
   setOnline,
-  spendMessages,
+  consumeDailyQuota,
   test,
 } from '../support/chat.js';
 import { failRecordQueries } from '../support/storage.js';
@@ -75,7 +75,7 @@ test('chat failures', async ({ page, backend, captureScreen }) => {
   await tapControl(page, 'Retry');
   await captureScreen('chat-unreachable');
   await page.unrouteAll({ behavior: 'ignoreErrors' });
-  await spendMessages(backend, email, 10);
+  await consumeDailyQuota(backend, email, 10);
   await tapControl(page, 'Retry');
   await getText(page, 'You’ve used today’s free questions.').waitFor();
   await captureScreen('paywall-question-limit');

@@ -14,7 +14,7 @@ import {
   tapControl,
 } from '../support/app.js';
 import {
-  commandMicrophone,
+  runMicrophoneCommand,
   createHungrySeed,
   dragRowLeft,
   readSyntheticCry,
@@ -43,14 +43,14 @@ test('listening', async ({ page, captureScreen }) => {
     await captureScreen(`cry-listen-${name}`);
   }
   await openApp(page, { seed: createHungrySeed() });
-  await commandMicrophone(page, 'setPermission', 'undetermined', 'denied');
+  await runMicrophoneCommand(page, 'setPermission', 'undetermined', 'denied');
   await tapListen(page);
   await captureMessage('May Fen use the microphone?', 'explanation');
   await tapControl(page, 'Continue');
   await captureMessage('The microphone is off', 'denied');
   await tapControl(page, 'Not now');
 
-  await commandMicrophone(page, 'setPermission', 'granted');
+  await runMicrophoneCommand(page, 'setPermission', 'granted');
   await setMicrophoneInput(page, { stallAfterSec: 4.5 });
   await tapListen(page);
   await captureMessage('I can hear Mia', 'hearing');
@@ -66,7 +66,7 @@ test('listening', async ({ page, captureScreen }) => {
   await tapControl(page, 'Try again');
   await captureMessage('Couldn’t save this read', 'save-failed');
 
-  await commandMicrophone(page, 'setBusy', true);
+  await runMicrophoneCommand(page, 'setBusy', true);
   await tapControl(page, 'Try again');
   await captureMessage('Couldn’t use the microphone', 'microphone-failed');
 });

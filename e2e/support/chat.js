@@ -34,6 +34,6 @@ export async function sendQuestion(page, text) {
 }
 
 /** Uses part of the account's daily limit, as a second phone would. */
-export async function spendMessages(backend, email, messageCount) {
+export async function consumeDailyQuota(backend, email, messageCount) {
   expect(await askQuestions(await backend.createClient(email), messageCount)).toBe(messageCount);
 }

@@ -15,7 +15,7 @@ export const createHungrySeed = () => ({
   ]),
 });
 
-export const commandMicrophone = (page, commandName, ...parameters) =>
+export const runMicrophoneCommand = (page, commandName, ...parameters) =>
   page.evaluate(
     ([name, values]) => window.fennletServices.microphone[name](...values),
     [commandName, parameters],
@@ -23,7 +23,7 @@ export const commandMicrophone = (page, commandName, ...parameters) =>
 
 /** Makes the synthetic cry the input, at ten times real speed. `overrides` replace input fields. */
 export const setMicrophoneInput = (page, overrides) =>
-  commandMicrophone(page, 'setInput', {
+  runMicrophoneCommand(page, 'setInput', {
     samples: synthesizeCry({ durationSec: 10, sampleRateHz: SAMPLE_RATE_HZ }),
     sampleRateHz: SAMPLE_RATE_HZ,
     speed: 10,

@@ -15,8 +15,8 @@ export function StarterChips({ child, messages, onSend }) {
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const isShortScreen = useIsShortScreen();
   const recentTexts = messages.slice(-RECENT_MESSAGE_COUNT).map((message) => message.text);
-  const hasNoRoom = isKeyboardVisible || (isShortScreen && messages.length > 0);
-  if (hasNoRoom || classifyReply(recentTexts.at(-1)) === 'emergency') return null;
+  const isViewportShort = isKeyboardVisible || (isShortScreen && messages.length > 0);
+  if (isViewportShort || classifyReply(recentTexts.at(-1)) === 'emergency') return null;
 
   const questions = listStarterQuestions(child, clock.now()).filter(
     (question) => !recentTexts.includes(question),

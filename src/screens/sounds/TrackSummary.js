@@ -6,7 +6,7 @@ import { useAppStore } from '../../hooks/useAppStore.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useCurrentTrack } from './useCurrentTrack.js';
 
-// The summary shares one row with two buttons, which limits the room for its text.
+// The summary shares one row with two buttons, which limits the width of its text.
 const MIN_WINDOW_WIDTH_FOR_BADGE = 375;
 const MAX_SUMMARY_FONT_SCALE = 1.2;
 const COUNTDOWN_INTERVAL_MS = 1000;
@@ -30,11 +30,11 @@ export function TrackSummary() {
   const status = useAppStore('soundStore', (state) => state.status);
   const deadline = useAppStore('soundStore', (state) => state.deadline);
   const { width, fontScale } = useWindowDimensions();
-  const hasRoomForBadge = width / fontScale >= MIN_WINDOW_WIDTH_FOR_BADGE;
+  const isBadgeVisible = width / fontScale >= MIN_WINDOW_WIDTH_FOR_BADGE;
 
   return (
     <View style={styles.row}>
-      {hasRoomForBadge && <IconBadge icon={track.icon} />}
+      {isBadgeVisible && <IconBadge icon={track.icon} />}
       <View style={styles.texts}>
         <Text variant="subtitle" maxFontSizeMultiplier={MAX_SUMMARY_FONT_SCALE}>
           {track.title}

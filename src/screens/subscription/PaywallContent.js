@@ -21,13 +21,13 @@ export function PaywallContent({ subscription, reason, hasMessage, selectedPlan,
   const { height, fontScale } = useWindowDimensions();
 
   const isShortScreen = height / fontScale < SHORT_SCREEN_HEIGHT;
-  const hasRoomForHeading = !isShortScreen || !hasMessage;
+  const isHeadingVisible = !isShortScreen || !hasMessage;
   const isOfferingPlans = canSubscribe && plansStatus !== 'unavailable';
   const areBenefitsFirst = isOfferingPlans && !isShortScreen && !hasMessage;
 
   return (
     <>
-      {hasRoomForHeading && <PaywallHeading tagline={getTagline(status, reason)} />}
+      {isHeadingVisible && <PaywallHeading tagline={getTagline(status, reason)} />}
       {areBenefitsFirst && <ProBenefits />}
       {canSubscribe ? (
         <PlanList

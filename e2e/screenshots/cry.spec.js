@@ -95,7 +95,7 @@ test('first read with a long name', async ({ page, captureScreen }) => {
   await captureScreen('cry-listen-long-name');
   await getText(page, 'Did this match?').waitFor();
   await captureScreen('cry-result-unsure');
-  await getControl(page, /When to call a doctor/).scrollIntoViewIfNeeded();
+  await getControl(page, /^Worried/).scrollIntoViewIfNeeded();
   await captureScreen('cry-result-checklist');
   await tapControl(page, '15 min', 'radio');
   await tapControl(page, '2 h+', 'radio');

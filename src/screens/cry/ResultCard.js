@@ -5,6 +5,7 @@ import { Text } from '../../components/Text.js';
 import { SPACING } from '../../constants/theme.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen.js';
+import { GuessExplanationButton } from './GuessExplanationButton.js';
 import { ScoreBars } from './ScoreBars.js';
 
 // Keeps "Discomfort" on one line beside the mascot.
@@ -32,7 +33,7 @@ export function ResultCard({ child, read, isPast }) {
       <View style={styles.heading}>
         <Mascot pose={read.topLabel} size={isShortScreen ? 64 : 92} />
         <View style={styles.texts}>
-          <Text variant="caption" color="onSurfaceVariant">
+          <Text variant="caption" color="onSurfaceVariant" style={styles.lead}>
             {lead}
           </Text>
           <Text variant="headline" role="heading" maxFontSizeMultiplier={MAX_HEADLINE_SCALE}>
@@ -42,6 +43,7 @@ export function ResultCard({ child, read, isPast }) {
       </View>
       <Text>{read.reason}</Text>
       <ScoreBars scores={read.scores} />
+      <GuessExplanationButton style={styles.explanationButton} />
     </Card>
   );
 }
@@ -50,4 +52,6 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingVertical: SPACING.md },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   texts: { flex: 1 },
+  lead: { marginRight: SPACING.xl },
+  explanationButton: { position: 'absolute', top: 0, right: 0 },
 });

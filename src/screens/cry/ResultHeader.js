@@ -8,7 +8,18 @@ import { useAppStore } from '../../hooks/useAppStore.js';
 import { useFailureNotice } from '../../hooks/useFailureNotice.js';
 import { usePreferences } from '../../hooks/usePreferences.js';
 import { useServices } from '../../hooks/useServices.js';
-import { GuessExplanationButton } from './GuessExplanationButton.js';
+
+// The link below the tips is out of view on a first read and on a short screen.
+function DoctorButton() {
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="stethoscope"
+      label="When to call a doctor"
+      onPress={() => navigation.navigate('Doctor')}
+    />
+  );
+}
 
 export function NewReadHeader({ read }) {
   const navigation = useNavigation();
@@ -18,7 +29,7 @@ export function NewReadHeader({ read }) {
 
   return (
     <ScreenHeader isModal center={<HeaderTitles title="Best guess" subtitle={subtitle} />}>
-      <GuessExplanationButton />
+      <DoctorButton />
       <IconButton
         icon="history"
         label="Cry history"
@@ -38,7 +49,7 @@ export function EarlierReadHeader({ read }) {
 
   return (
     <ScreenHeader center={<HeaderTitles title="Best guess" subtitle={subtitle} />}>
-      <GuessExplanationButton />
+      <DoctorButton />
       <IconButton
         icon="trash-can-outline"
         label="Delete read"

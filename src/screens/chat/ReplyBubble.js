@@ -3,7 +3,7 @@ import { DoctorLink } from '../../components/DoctorLink.js';
 import { Icon } from '../../components/Icon.js';
 import { Text } from '../../components/Text.js';
 import { SPACING } from '../../constants/theme.js';
-import { classifyReply } from '../../domain/chatSafety.js';
+import { classifyReply, getEmergencyHeading } from '../../domain/chatSafety.js';
 import { useColors } from '../../hooks/useColors.js';
 import { Bubble } from './Bubble.js';
 import { ReportButton } from './ReportButton.js';
@@ -24,7 +24,7 @@ export function ReplyBubble({ reply, canReport }) {
           <View style={styles.heading}>
             <Icon name="phone-alert" color="error" />
             <Text variant="title" color="error" role="heading" style={styles.headingText}>
-              Get help now
+              {getEmergencyHeading(reply.text)}
             </Text>
           </View>
         )}

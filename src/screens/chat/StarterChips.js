@@ -16,7 +16,9 @@ export function StarterChips({ child, messages, onSend }) {
   const isShortScreen = useIsShortScreen();
   const recentTexts = messages.slice(-RECENT_MESSAGE_COUNT).map((message) => message.text);
   const isViewportShort = isKeyboardVisible || (isShortScreen && messages.length > 0);
-  if (isViewportShort || classifyReply(recentTexts.at(-1)) === 'emergency') return null;
+  const isEmergency = classifyReply(recentTexts.at(-1)) === 'emergency';
+  const isLimitReached = messages.at(-1)?.failure === 'dailyLimit';
+  if (isViewportShort || isEmergency || isLimitReached) return null;
 
   const questions = listStarterQuestions(child, clock.now()).filter(
     (question) => !recentTexts.includes(question),

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
 import { Card } from '../../components/Card.js';
 import { IconBadge } from '../../components/IconBadge.js';
 import { IconButton } from '../../components/IconButton.js';
@@ -9,12 +10,12 @@ import { Touchable } from '../../components/Touchable.js';
 import { findPreset } from '../../constants/milestonePresets.js';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/theme.js';
 import { formatDateAndAge, getNoteText, hasPhoto } from '../../domain/milestones/timeline.js';
-import { useColors } from '../../hooks/useColors.js';
 import { MilestonePhoto } from './MilestonePhoto.js';
 
 export const TimelineRow = memo(function TimelineRow({ milestone, child }) {
   const navigation = useNavigation();
-  const surfaceStyle = { backgroundColor: useColors().surface };
+  const { colors, dark: isNight } = useTheme();
+  const lineColor = isNight ? colors.outline : colors.surface;
   const { icon, accent } = findPreset(milestone.kind);
   const dateText = formatDateAndAge(milestone, child);
   const noteText = getNoteText(milestone, child);
@@ -29,8 +30,8 @@ export const TimelineRow = memo(function TimelineRow({ milestone, child }) {
   return (
     <View style={styles.row}>
       <View style={styles.axis}>
-        <IconBadge icon={icon} accent={accent} style={surfaceStyle} />
-        {!milestone.isBirth && <View style={[styles.line, surfaceStyle]} />}
+        <IconBadge icon={icon} accent={accent} style={{ backgroundColor: colors.surface }} />
+        {!milestone.isBirth && <View style={[styles.line, { backgroundColor: lineColor }]} />}
       </View>
       <Card style={styles.card}>
         {hasPhoto(milestone) && (

@@ -6,7 +6,8 @@ import { SOUND_CATEGORIES } from '../../constants/soundCatalog.js';
 import { SPACING } from '../../constants/theme.js';
 
 // The partly visible tab shows that the row scrolls.
-const VISIBLE_TAB_COUNT = 4.5;
+const VISIBLE_TAB_COUNT = 4.6;
+const TAB_GAP = 6;
 
 /** A row of categories that keeps the selected one centered. */
 export function CategoryTabs({ selectedId, onSelect }) {
@@ -14,7 +15,7 @@ export function CategoryTabs({ selectedId, onSelect }) {
   const [centerXById, setCenterXById] = useState({});
   const { width: windowWidth } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
-  const minTabWidth = (windowWidth - SPACING.lg) / VISIBLE_TAB_COUNT - SPACING.sm;
+  const minTabWidth = (windowWidth - SPACING.lg) / VISIBLE_TAB_COUNT - TAB_GAP;
   const scrollX = Math.max(0, (centerXById[selectedId] ?? 0) - windowWidth / 2);
 
   useEffect(() => {
@@ -53,6 +54,6 @@ export function CategoryTabs({ selectedId, onSelect }) {
 
 const styles = StyleSheet.create({
   scrollView: { marginHorizontal: -SPACING.lg },
-  tab: { paddingHorizontal: SPACING.md },
-  row: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  tab: { paddingHorizontal: 10 },
+  row: { gap: TAB_GAP, paddingHorizontal: SPACING.lg },
 });

@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SOUND_TRACKS } from '../../constants/soundCatalog.js';
 import { SPACING } from '../../constants/theme.js';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen.js';
 import { SoundTile } from './SoundTile.js';
 
 const COLUMN_COUNT = 2;
@@ -14,14 +15,28 @@ function listRows(categoryId) {
   return rows;
 }
 
+function getIconSize({ rowCount, isShortScreen }) {
+  if (isShortScreen) return 32;
+  return rowCount > 2 ? 38 : 64;
+}
+
 /** The rows grow to fill a tall screen, which brings the tiles closer to the thumb. */
 export function SoundGrid({ categoryId }) {
+  const isShortScreen = useIsShortScreen();
+  const rows = listRows(categoryId);
+  const iconSize = getIconSize({ rowCount: rows.length, isShortScreen });
+
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.grid}>
-      {listRows(categoryId).map((tracks) => (
+      {rows.map((tracks) => (
         <View key={tracks[0].id} style={styles.row}>
           {tracks.map((track) => (
-            <SoundTile key={track.id} track={track} />
+            <SoundTile
+              key={track.id}
+              track={track}
+              iconSize={iconSize}
+              hasDescription={!isShortScreen}
+            />
           ))}
         </View>
       ))}

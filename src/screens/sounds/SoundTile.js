@@ -8,7 +8,6 @@ import { Touchable } from '../../components/Touchable.js';
 import { SOUND_TILE_GRADIENTS } from '../../constants/soundColors.js';
 import { RADIUS, SPACING } from '../../constants/theme.js';
 import { useAppStore } from '../../hooks/useAppStore.js';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen.js';
 import { PlayingIndicator } from './PlayingIndicator.js';
 
 const GRADIENT_START = { x: 0.2, y: 0 };
@@ -17,9 +16,8 @@ const WAVE_PATH = 'M0 20C18 6 36 0 56 4C80 9 96 26 124 24C144 23 160 15 172 8V52
 // Above this scale, a long word no longer fits the width of a tile.
 const MAX_TITLE_FONT_SCALE = 1.5;
 
-export function SoundTile({ track }) {
+export function SoundTile({ track, iconSize, hasDescription }) {
   const { colors, dark: isNight } = useTheme();
-  const isShortScreen = useIsShortScreen();
   const status = useAppStore('soundStore', (state) =>
     state.trackId === track.id ? state.status : 'stopped',
   );
@@ -44,7 +42,7 @@ export function SoundTile({ track }) {
       </LinearGradient>
       {isSelected && <View style={[styles.outline, { borderColor: colors.primary }]} />}
       <View style={styles.iconRow}>
-        <Icon name={track.icon} size={isShortScreen ? 32 : 38} />
+        <Icon name={track.icon} size={iconSize} />
         {status === 'playing' && <PlayingIndicator />}
         {status === 'paused' && <Icon name="play" color="primary" />}
       </View>
@@ -52,7 +50,7 @@ export function SoundTile({ track }) {
         <Text variant="subtitle" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
           {track.title}
         </Text>
-        {!isShortScreen && <Text variant="footnote">{track.description}</Text>}
+        {hasDescription && <Text variant="footnote">{track.description}</Text>}
       </View>
     </Touchable>
   );

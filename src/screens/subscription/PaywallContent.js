@@ -14,7 +14,7 @@ function getTagline(status, reason) {
   return 'For every cry, at any hour.';
 }
 
-/** Keeps the plans or the status in view, also while the footer `hasMessage`. */
+/** While the footer `hasMessage`, a short screen omits the heading and a tall one the benefits. */
 export function PaywallContent({ subscription, reason, hasMessage, selectedPlan, onSelectPlan }) {
   const { status, canSubscribe, icon, accent, title, detail } = subscription;
   const { plans, plansStatus } = useAppStore('subscriptionStore', (state) => state);
@@ -22,13 +22,14 @@ export function PaywallContent({ subscription, reason, hasMessage, selectedPlan,
 
   const isShortScreen = height / fontScale < SHORT_SCREEN_HEIGHT;
   const isHeadingVisible = !isShortScreen || !hasMessage;
+  const benefits = (isShortScreen || !hasMessage) && <ProBenefits />;
   const isOfferingPlans = canSubscribe && plansStatus !== 'unavailable';
-  const areBenefitsFirst = isOfferingPlans && !isShortScreen && !hasMessage;
+  const areBenefitsFirst = isOfferingPlans && !isShortScreen;
 
   return (
     <>
       {isHeadingVisible && <PaywallHeading tagline={getTagline(status, reason)} />}
-      {areBenefitsFirst && <ProBenefits />}
+      {areBenefitsFirst && benefits}
       {canSubscribe ? (
         <PlanList
           plans={plans}
@@ -41,7 +42,7 @@ export function PaywallContent({ subscription, reason, hasMessage, selectedPlan,
           <FeatureRow icon={icon} accent={accent} title={title} subtitle={detail} />
         </Card>
       )}
-      {!areBenefitsFirst && <ProBenefits />}
+      {!areBenefitsFirst && benefits}
     </>
   );
 }

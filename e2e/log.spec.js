@@ -78,11 +78,14 @@ test('saves one diaper for three taps', async ({ page }) => {
 
 test('saves nothing for a double tap on a quick-log tile', async ({ page }) => {
   await openLog(page);
-  await getControl(page, 'Log diaper').hover();
+  await getControl(page, 'Log diaper').waitFor();
   // A paused clock keeps both taps within the double-tap timeout on a slow machine.
   await page.clock.pauseAt('2026-01-09T14:30Z');
 
-  await getControl(page, 'Log diaper').dblclick({ delay: 50 });
+  await tapControl(page, 'Log diaper');
+  await getControl(page, 'Save dirty diaper').waitFor();
+  await page.clock.runFor(150);
+  await getControl(page, 'Save dirty diaper').click({ force: true });
 
   await expect(getControl(page, 'Save dirty diaper')).toBeVisible();
   expect(await listRecords(page, 'entries')).toEqual([]);

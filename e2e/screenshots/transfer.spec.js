@@ -20,9 +20,10 @@ const ZIP_FILE = createFile('csv.zip', 'PK\x03\x04');
 function createLargeFamilySeed() {
   const seed = createSampleSeed();
   const [firstChild, secondChild] = seed.children;
-  const siblings = ['Ava', 'Noah', 'Isabella'].map((name) => ({
+  const siblings = ['Ava', 'Noah', 'Isabella'].map((name, index) => ({
     ...secondChild,
     id: randomUUID(),
+    createdAt: new Date(NOW.getTime() + 1 + index).toISOString(),
     name,
   }));
   const name = 'Wilhelmina Josephine Featherstonehaugh I';

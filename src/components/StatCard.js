@@ -22,7 +22,9 @@ export function StatCard({ entryType, label, value, caption, isCompact = false, 
           {label}
         </Text>
       </View>
-      <Text variant="subtitle">{value}</Text>
+      <Text variant="subtitle" maxFontSizeMultiplier={1.3}>
+        {value}
+      </Text>
       {Boolean(caption) && (
         <Text variant="caption" color="onSurfaceVariant">
           {caption}

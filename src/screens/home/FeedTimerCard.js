@@ -3,7 +3,7 @@ import { Card } from '../../components/Card.js';
 import { IconButton } from '../../components/IconButton.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
-import { SPACING } from '../../constants/theme.js';
+import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme.js';
 import { formatTime } from '../../domain/format.js';
 import { SIDE_LABELS } from '../../domain/log/describeEntry.js';
 import { usePreferences } from '../../hooks/usePreferences.js';
@@ -21,7 +21,7 @@ export function FeedTimerCard({ timer }) {
   const sideLabel = SIDE_LABELS[timer.side] ?? 'Breast';
 
   return (
-    <View style={styles.fill}>
+    <View style={styles.column}>
       <Card style={styles.card}>
         <Touchable
           label={`Feeding since ${formatTime(timer.startAt, preferences)}, ${sideLabel}`}
@@ -51,6 +51,8 @@ export function FeedTimerCard({ timer }) {
 }
 
 const styles = StyleSheet.create({
+  // Yoga grows an item from its minWidth, so it must equal that of the Touchable beside it.
+  column: { flex: 1, minWidth: MIN_TOUCH_SIZE },
   fill: { flex: 1 },
   card: {
     flexGrow: 1,

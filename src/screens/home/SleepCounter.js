@@ -40,7 +40,7 @@ function MascotRow({ label, pose, isCompact, children }) {
         </Text>
         {children}
       </View>
-      <MemoizedMascot pose={pose} size={isCompact ? 84 : 128} />
+      <MemoizedMascot pose={pose} size={isCompact ? 84 : 112} />
     </View>
   );
 }

@@ -122,6 +122,14 @@ describe('with a family', () => {
   });
 });
 
+test('explains that a build without an API address has no accounts', async () => {
+  delete process.env.EXPO_PUBLIC_API_URL;
+  await launchApp();
+  await tapControls('I already have an account');
+  await requestSignInCode();
+  expect(screen.getByText(/^This version of Fennlet has no server/)).toBeOnTheScreen();
+});
+
 test('starts the development entry with its controls', async () => {
   require('../dev/index.js');
   await renderRegisteredApp();

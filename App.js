@@ -1,5 +1,4 @@
 import { useFonts } from 'expo-font';
-import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { FONT_ASSETS } from './src/constants/fonts.js';
@@ -11,9 +10,18 @@ import { RootNavigator } from './src/navigation/RootNavigator.js';
 import { StartupErrorScreen } from './src/screens/errors/StartupErrorScreen.js';
 import { createStores } from './src/store/createStores.js';
 
+// Stores subscribe to the database when created. React can repeat a first render and discard its
+// state, so state would leave a second, signed-out set of stores reacting to every write.
+const storesByServices = new WeakMap();
+
+function getStores(services) {
+  if (!storesByServices.has(services)) storesByServices.set(services, createStores(services));
+  return storesByServices.get(services);
+}
+
 export function App({ services }) {
   const { SafeAreaProvider } = services;
-  const [stores] = useState(() => createStores(services));
+  const stores = getStores(services);
   const startup = useStartup({ services, stores });
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
 

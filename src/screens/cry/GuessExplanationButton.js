@@ -2,17 +2,16 @@ import { useState } from 'react';
 import { IconButton } from '../../components/IconButton.js';
 import { GuessExplanationSheet } from './GuessExplanationSheet.js';
 
-export function GuessExplanationButton({ style }) {
+export function GuessExplanationButton(buttonProps) {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <IconButton
         icon="help-circle-outline"
         label="How Fen guesses"
-        variant="text"
-        accent="onSurfaceVariant"
+
         onPress={() => setIsOpen(true)}
-        style={style}
+        {...buttonProps}
       />
       {isOpen && <GuessExplanationSheet onClose={() => setIsOpen(false)} />}
     </>

@@ -3,6 +3,7 @@ import { Card } from '../../components/Card.js';
 import { Mascot } from '../../components/mascot/Mascot.js';
 import { Text } from '../../components/Text.js';
 import { SPACING } from '../../constants/theme.js';
+import { getShortName } from '../../domain/childName.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen.js';
 import { GuessExplanationButton } from './GuessExplanationButton.js';
@@ -24,7 +25,7 @@ const getHeadings = (childName, { is, feels, wants }) => ({
 
 export function ResultCard({ child, read, isPast }) {
   const isShortScreen = useIsShortScreen();
-  const headings = getHeadings(child.name, isPast ? PAST_VERBS : PRESENT_VERBS);
+  const headings = getHeadings(getShortName(child), isPast ? PAST_VERBS : PRESENT_VERBS);
   const { lead, headline } = headings[read.topLabel];
   useAnnouncement(`${lead} ${headline}`);
 
@@ -43,7 +44,11 @@ export function ResultCard({ child, read, isPast }) {
       </View>
       <Text>{read.reason}</Text>
       <ScoreBars scores={read.scores} />
-      <GuessExplanationButton style={styles.explanationButton} />
+      <GuessExplanationButton
+        variant="text"
+        accent="onSurfaceVariant"
+        style={styles.explanationButton}
+      />
     </Card>
   );
 }

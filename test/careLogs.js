@@ -12,7 +12,7 @@ const buildTimedEntry = (origin, [type, startMinute, endMinute]) =>
 
 export const buildEntries = (origin, steps) => steps.map((step) => buildTimedEntry(origin, step));
 
-export const THREE_HOUR_CYCLE = [
+const THREE_HOUR_CYCLE = [
   ['bottle', 5],
   ['diaper', 30],
   ['sleep', 75, 180],

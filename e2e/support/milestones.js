@@ -6,7 +6,7 @@ import { openApp, openTab, tapControl } from './app.js';
 export const PHOTO_BACKGROUND_RGB = [52, 128, 140];
 
 /** Returns a JPEG drawing of a baby on a background of PHOTO_BACKGROUND_RGB. */
-export function drawPhoto({ width = 900, height = 1200 } = {}) {
+function drawPhoto({ width = 900, height = 1200 } = {}) {
   const drawing = `
     <svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 0 100 100">
       <ellipse cx="50" cy="110" rx="42" ry="46" fill="#F6EFE2" />

@@ -34,7 +34,7 @@ const scoreSchema = z.number().min(0).max(1);
 
 const getDurationMs = ({ startAt, endAt }) => (endAt ? Date.parse(endAt) - Date.parse(startAt) : 0);
 
-export const childSchema = z.object({
+const childSchema = z.object({
   id: idSchema,
   name: z.string().trim().min(1).max(MAX_NAME_LENGTH),
   birthDate: calendarDateSchema,

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from './time.js';
 
 export const FADE_IN_MS = 1500;
-export const FADE_OUT_MS = 10_000;
+const FADE_OUT_MS = 10_000;
 
 const clampGain = (gain) => Math.min(1, Math.max(0, gain));
 

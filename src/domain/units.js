@@ -1,4 +1,4 @@
-export const ML_PER_OUNCE = 29.5735;
+const ML_PER_OUNCE = 29.5735;
 
 export const convertToMl = (amount, unitVolume) =>
   unitVolume === 'oz' ? amount * ML_PER_OUNCE : amount;

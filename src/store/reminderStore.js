@@ -44,10 +44,11 @@ export function createReminderStore({ services: { appState, clock, notifier }, s
         }
       }),
 
+    /** Keeps a denied request, so that allowing notifications in the system settings completes it. */
     async setRemindersOn(isRequested) {
       const isGranted = isRequested && (await notifier.requestPermission());
       set({ isPermissionDenied: isRequested && !isGranted });
-      await stores.settingsStore.getState().updateSettings({ remindersOn: isGranted });
+      await stores.settingsStore.getState().updateSettings({ remindersOn: isRequested });
     },
 
     start() {

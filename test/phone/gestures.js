@@ -22,7 +22,7 @@ export async function typeText(label, text) {
   await finishTransitions();
 }
 
-export const listHostElements = (predicate) => screen.container.queryAll(predicate);
+const listHostElements = (predicate) => screen.container.queryAll(predicate);
 
 /** Sets a date field through Android's dialog or iOS's wheels. */
 export async function pickDate(fieldLabel, date) {

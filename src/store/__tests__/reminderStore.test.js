@@ -43,6 +43,14 @@ test('notices a permission revoked in the system settings', async () => {
   expect(reminderStore.getState().isPermissionDenied).toBe(true);
 });
 
+test('starts reminders once a denied permission is granted in the system settings', async () => {
+  services.notifier.isPermitted = false;
+  await reminderStore.getState().setRemindersOn(true);
+  services.notifier.isPermitted = true;
+  services.appState.setActive(true);
+  expect(await getScheduledTimes()).toEqual(['11:00', '14:00', '17:00']);
+});
+
 test('reports a failure to schedule', async () => {
   jest.spyOn(services.notifier, 'schedule').mockRejectedValue(new Error('alarm limit reached'));
   await services.database.saveRecord('entries', buildEntry({ startAt: '2026-01-09T09:00' }));

@@ -10,7 +10,6 @@ const OUTPUT_DIRECTORY = 'assets/sounds';
 
 function writeWavFile(filePath, signal) {
   const samples = Int16Array.from(signal, (sample) => Math.round(sample * 2 ** 15));
-  // eslint-disable-next-line import/no-named-as-default-member -- Node loads the CommonJS build.
   const wav = new wavefile.WaveFile();
   wav.fromScratch(1, SAMPLE_RATE_HZ, '16', samples);
   writeFileSync(filePath, wav.toBuffer());

@@ -19,6 +19,8 @@ const exportedPreview = {
 const createScreenshotProject = (name, use) => ({
   name: `screenshots-${name}`,
   testDir: 'e2e/screenshots',
+  // A share card is the same image in every theme and size.
+  grepInvert: name === 'day' ? undefined : /share cards/,
   use: { screenshotDirectory: `screenshots/${name}`, ...use },
 });
 

@@ -22,7 +22,7 @@ test('corrupt shard', async ({ page, captureScreen }) => {
 });
 
 test('rendering error', async ({ page, captureScreen }) => {
-  await getText(page, 'Quick log').waitFor();
+  await getText(page, 'Listen to cry').waitFor();
   // React logs the error that the boundary catches.
   page.removeAllListeners('console');
   await page.evaluate(() => {

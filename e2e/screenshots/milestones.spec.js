@@ -124,8 +124,7 @@ for (const [name, variants] of [
   ['Mia', CARD_VARIANTS],
   [LONG_NAME, LONG_NAME_CARD_VARIANTS],
 ]) {
-  test(`share cards of ${name}`, async ({ page, screenshotDirectory }, { project }) => {
-    test.skip(project.name !== 'screenshots-day', 'The image is the same in every project');
+  test(`share cards of ${name}`, async ({ page, screenshotDirectory }) => {
     const milestones = await Promise.all(
       Object.values(variants).map(async ({ photoSize, ...fields }, index) =>
         buildMilestone({

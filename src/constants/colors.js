@@ -36,6 +36,8 @@ const DAY_PALETTE = {
   sleepChart: '#A79DEB',
   listenGradient: ['#2A68BD', '#5B4FC0'],
   onListenGradient: '#FFFFFF',
+  microphone: '#FFFFFF',
+  onMicrophone: '#2A68BD',
   translucentWhite: 'rgba(255, 255, 255, 0.2)',
   translucentSurface: 'rgba(255, 255, 255, 0.4)',
 };
@@ -76,6 +78,8 @@ const NIGHT_PALETTE = {
   sleepChart: '#7A70CC',
   listenGradient: ['#2B3A5C', '#31376A'],
   onListenGradient: '#E6E4F2',
+  microphone: '#8DB6F0',
+  onMicrophone: '#12213B',
   translucentWhite: 'rgba(255, 255, 255, 0.12)',
   translucentSurface: 'rgba(35, 39, 63, 0.5)',
 };

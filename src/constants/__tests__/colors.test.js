@@ -9,6 +9,7 @@ const BACKGROUNDS_BY_TEXT_COLOR = [
   ['onSurface', [...SURFACES, ...CONTAINERS, 'gradient']],
   ['onSurfaceVariant', [...SURFACES, ...CONTAINERS, 'gradient']],
   ['onPrimary', ['primary']],
+  ['onMicrophone', ['microphone']],
   ['onError', ['error']],
   ['onListenGradient', ['listenGradient']],
   ['inverseOnSurface', ['inverseSurface']],

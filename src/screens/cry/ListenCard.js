@@ -46,10 +46,10 @@ export function ListenCard({ child, isCompact = false }) {
           <View
             style={[
               styles.microphone,
-              { width: sizes.microphone, backgroundColor: colors.surface },
+              { width: sizes.microphone, backgroundColor: colors.microphone },
             ]}
           >
-            <Icon name="microphone" size={sizes.icon} color="primary" />
+            <Icon name="microphone" size={sizes.icon} color="onMicrophone" />
           </View>
         </View>
         <View style={styles.texts}>

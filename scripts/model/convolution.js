@@ -1,5 +1,7 @@
 import * as tf from '@tensorflow/tfjs';
 
+import { applyNormalizedRelu } from './batchNormalization.js';
+
 // The wasm backend has no gradient for a convolution's filter, so a convolution is expressed as
 // patch extraction followed by a matrix product.
 
@@ -84,7 +86,7 @@ function extractPatches(input, layer) {
  * [example][time][band][channel] and `layer.weights` is [patch value][output channel].
  */
 export function applyConvolution(input, layer) {
-  const sums = multiplyMatrices(extractPatches(input, layer), layer.weights).add(layer.biases);
-  const activations = layer.hasRelu ? sums.relu() : sums;
+  const sums = multiplyMatrices(extractPatches(input, layer), layer.weights);
+  const activations = layer.hasRelu ? applyNormalizedRelu(sums, layer) : sums.add(layer.biases);
   return activations.reshape([...getOutputShape(input.shape, layer), layer.biases.size]);
 }

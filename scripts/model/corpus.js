@@ -22,7 +22,10 @@ export function loadClips(directory, folds) {
       isCry: row.is_cry === 'unverified' ? null : row.is_cry === 'true',
       labelSource: row.is_cry_source,
       need: row.need || null,
-      source: row.source,
-      sourceLabel: row.source_label,
     }));
+}
+
+/** A verified cry that its contributor tagged with a need. */
+export function isCryWithNeed(clip) {
+  return clip.isCry === true && clip.need !== null;
 }

@@ -1,8 +1,7 @@
-import wavefile from 'wavefile';
+import * as wavefile from 'wavefile';
 
-// Node finds no named export in this CommonJS package.
-// eslint-disable-next-line import/no-named-as-default-member
-const { WaveFile } = wavefile;
+// Node puts this package's exports under `default`; Babel, which runs the tests, does not.
+const { WaveFile } = wavefile.default ?? wavefile;
 
 const FORMATS = { pcm: 1, float: 3, aLaw: 6, muLaw: 7 };
 
@@ -14,17 +13,25 @@ function parseWav(bytes) {
   }
 }
 
+// wavefile ignores the subformat of WAVE_FORMAT_EXTENSIBLE and would read its floats as integers.
+function decodeFloatSamples({ container, data, fmt }) {
+  const view = new DataView(data.samples.buffer, data.samples.byteOffset);
+  const byteCount = fmt.bitsPerSample / 8;
+  const isLittleEndian = container !== 'RIFX';
+  return new Float32Array(Math.floor(data.samples.length / byteCount)).map((_, index) =>
+    byteCount === 8
+      ? view.getFloat64(index * byteCount, isLittleEndian)
+      : view.getFloat32(index * byteCount, isLittleEndian),
+  );
+}
+
 /** Interleaved samples between -1 and 1. */
 function decodeSamples(wav) {
-  // wavefile ignores the subformat of WAVE_FORMAT_EXTENSIBLE and would read its floats as integers.
   const format = wav.fmt.subformat[0] ?? wav.fmt.audioFormat;
   if (!Object.values(FORMATS).includes(format)) {
     throw new Error(`WAV format must be PCM, float, A-law or mu-law, received code ${format}`);
   }
-  if (format === FORMATS.float) {
-    const FloatArray = wav.fmt.bitsPerSample === 64 ? Float64Array : Float32Array;
-    return new FloatArray(new Uint8Array(wav.data.samples).buffer);
-  }
+  if (format === FORMATS.float) return decodeFloatSamples(wav);
   if (format === FORMATS.aLaw) wav.fromALaw();
   if (format === FORMATS.muLaw) wav.fromMuLaw();
 

@@ -6,10 +6,6 @@ function measurePower(samples) {
   return computeDotProduct(samples, samples) / samples.length;
 }
 
-export function generateWhiteNoise(sampleCount, random) {
-  return new Float32Array(sampleCount).map(() => random.drawUniform(-1, 1));
-}
-
 /** Voss generator: one random source per octave, each held twice as long as the one before. */
 export function generatePinkNoise(sampleCount, random) {
   const samples = new Float32Array(sampleCount);
@@ -24,7 +20,8 @@ export function generatePinkNoise(sampleCount, random) {
   return samples;
 }
 
-export function addNoise(samples, noise, signalToNoiseDb) {
+export function addPinkNoise(samples, signalToNoiseDb, random) {
+  const noise = generatePinkNoise(samples.length, random);
   const noisePower = measurePower(samples) / convertDbToPower(signalToNoiseDb);
   const gain = Math.sqrt(noisePower / measurePower(noise));
   return samples.map((sample, index) => sample + gain * noise[index]);

@@ -14,8 +14,16 @@ export function createRandom(seed) {
 
   const drawIndex = (count) => Math.floor(drawUniform(0, count));
 
+  function drawWeightedItem(items, getWeight) {
+    let totalWeight = 0;
+    const cumulativeWeights = items.map((item) => (totalWeight += getWeight(item)));
+    const target = drawUniform(0, totalWeight);
+    return items[cumulativeWeights.findIndex((weight) => weight >= target)];
+  }
+
   return {
     drawUniform,
+    drawWeightedItem,
     drawIndex,
     drawItem: (items) => items[drawIndex(items.length)],
     drawBoolean: (probability) => drawUniform() < probability,

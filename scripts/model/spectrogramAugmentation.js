@@ -3,7 +3,10 @@ import { BAND_COUNT } from '../../src/analysis/spectrogram.js';
 
 // A spectrogram here is one Float32Array of band powers, laid out as [frame][band].
 
-const EQUALIZER_RIPPLES_DB = [10, 6, 4, 3, 2, 2];
+const EQUALIZER_RIPPLES_DB = [8, 4, 3, 2, 1.5, 1.5];
+// The lowest 12 bands hold the fundamental of a cry.
+const PARTIAL_SEARCH_BAND_COUNTS = [12, 12, BAND_COUNT];
+const PARTIAL_GAINS_BY_DISTANCE = [1, 1, 0.5, 0.05, 0.005];
 
 export function getFrame(spectrogram, frameIndex) {
   return spectrogram.subarray(frameIndex * BAND_COUNT, (frameIndex + 1) * BAND_COUNT);
@@ -20,6 +23,43 @@ export function cropSpectrogram(spectrogram, frameCount, random) {
     crop.set(getFrame(spectrogram, sourceFrame), frameIndex * BAND_COUNT);
   }
   return crop;
+}
+
+/**
+ * Holds loud frames of `spectrogram` as decaying notes. The result has the harmonics of its source
+ * at a fixed pitch, like an alarm or an instrument and unlike any voice.
+ */
+export function freezeFrames(spectrogram, random) {
+  const frameCount = spectrogram.length / BAND_COUNT;
+  const frames = Array.from({ length: frameCount }, (_, index) => getFrame(spectrogram, index));
+  const periodFrames = Math.round(random.drawLogUniform(8, 150));
+  const noteFrames = periodFrames * random.drawUniform(0.5, 1.3);
+  const decayPerFrame = Math.max(0, random.drawUniform(-0.1, 0.15));
+  const output = new Float32Array(spectrogram.length);
+  let note;
+  for (let frameIndex = 0; frameIndex < frameCount; frameIndex++) {
+    const noteAge = frameIndex % periodFrames;
+    if (noteAge === 0) note = random.drawWeightedItem(frames, computeMean);
+    const gain = noteAge < noteFrames ? Math.exp(-decayPerFrame * noteAge) : 0;
+    const bandPowers = note.map((power) => power * gain);
+    output.set(bandPowers, frameIndex * BAND_COUNT);
+  }
+  return output;
+}
+
+/**
+ * Keeps only the strongest partial of each frame, in place. A cry becomes a whistle or a bird's
+ * call with the same melody.
+ */
+export function isolatePartial(spectrogram, random) {
+  const searchBandCount = random.drawItem(PARTIAL_SEARCH_BAND_COUNTS);
+  for (let frameIndex = 0; frameIndex < spectrogram.length / BAND_COUNT; frameIndex++) {
+    const frame = getFrame(spectrogram, frameIndex);
+    const peakBand = frame.indexOf(Math.max(...frame.subarray(0, searchBandCount)));
+    for (let band = 0; band < BAND_COUNT; band++) {
+      frame[band] *= PARTIAL_GAINS_BY_DISTANCE[Math.abs(band - peakBand)] ?? 0;
+    }
+  }
 }
 
 /** Applies the frequency response of a random microphone, in place. */

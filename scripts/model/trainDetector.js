@@ -1,32 +1,26 @@
-import { createCryDetector } from '../../src/analysis/cryDetector.js';
-import { createFeatureExtractor } from '../../src/analysis/features.js';
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
+
 import { TRAINING_FOLDS } from './corpus.js';
 import { findEqualErrorPoint, roundParameter } from './statistics.js';
-import { computeVariants } from './trainingExamples.js';
-import { trainNetwork } from './trainNetwork.js';
 
-function scoreClip(network, clip) {
-  const detector = createCryDetector({ networks: [network], threshold: 0 });
-  createFeatureExtractor()(clip.samples).forEach(detector.pushFrame);
-  return { isCry: clip.isCry, score: detector.getEvidence().scoreMargin };
+const HELD_OUT_FOLDS = TRAINING_FOLDS.slice(0, 3);
+
+async function runTrainingWorker(workerData) {
+  const worker = new Worker(new URL('./trainingWorker.js', import.meta.url), { workerData });
+  const [result] = await once(worker, 'message');
+  return result;
 }
 
-/** Trains one network per held-out fold, and sets the threshold on the held-out scores. */
-export function trainDetector(corpusClips, random) {
-  const clips = corpusClips
-    .filter((clip) => clip.isCry !== null)
-    .map((clip) => ({ ...clip, variants: computeVariants(clip, random) }));
-  const networks = [];
-  const scoredClips = [];
-  for (const fold of TRAINING_FOLDS.slice(0, 1)) {
-    console.log(`Training the detector without fold ${fold}`);
-    const trainingClips = clips.filter((clip) => clip.fold !== fold);
-    const heldOutClips = clips.filter((clip) => clip.fold === fold);
-    const network = trainNetwork(trainingClips, random);
-    networks.push(network);
-    scoredClips.push(...heldOutClips.map((clip) => scoreClip(network, clip)));
-  }
-  const equalErrorPoint = findEqualErrorPoint(scoredClips);
+/** Trains one network per held-out fold in parallel, and sets the threshold on held-out scores. */
+export async function trainDetector(corpusDirectory) {
+  const results = await Promise.all(
+    HELD_OUT_FOLDS.map((heldOutFold) => runTrainingWorker({ corpusDirectory, heldOutFold })),
+  );
+  const equalErrorPoint = findEqualErrorPoint(results.flatMap((result) => result.scoredClips));
   console.table([equalErrorPoint]);
-  return { threshold: roundParameter(equalErrorPoint.threshold), networks };
+  return {
+    threshold: roundParameter(equalErrorPoint.threshold),
+    networks: results.map((result) => result.network),
+  };
 }

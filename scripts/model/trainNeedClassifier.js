@@ -4,6 +4,9 @@ import { mapNeeds } from '../../src/analysis/rawScores.js';
 import { computeClassPrior, computeLogLoss, roundParameter } from './statistics.js';
 
 const EVIDENCE_WEIGHTS = Array.from({ length: 51 }, (_, index) => index / 50);
+// The optimum is estimated from few contributors. Near it the log-loss is quadratic, so half the
+// weight keeps three quarters of a real gain and a quarter of the loss from a spurious one.
+const SHRINKAGE = 0.5;
 
 function computeColumnMeans(rows) {
   return rows[0].map((_, column) => computeMean(rows.map((row) => row[column])));
@@ -56,6 +59,6 @@ function computeHeldOutLogLoss(examples, evidenceWeight) {
  */
 export function trainNeedClassifier(examples) {
   const losses = EVIDENCE_WEIGHTS.map((weight) => computeHeldOutLogLoss(examples, weight));
-  const evidenceWeight = EVIDENCE_WEIGHTS[losses.indexOf(Math.min(...losses))];
+  const evidenceWeight = SHRINKAGE * EVIDENCE_WEIGHTS[losses.indexOf(Math.min(...losses))];
   return { evidenceWeight, ...fitClassifier(examples, evidenceWeight) };
 }

@@ -7,11 +7,11 @@ const LAYER_DEFAULTS = { stride: [1, 1], timeDilation: 1, hasRelu: true };
 
 // kernelSize and stride are [time, frequency]. The time strides multiply to FRAMES_PER_STEP.
 const ARCHITECTURE = [
-  { kernelSize: [3, 4], stride: [2, 2], channelCount: 8 },
-  { kernelSize: [3, 3], stride: [2, 2], channelCount: 12 },
-  { kernelSize: [3, 3], stride: [2, 2], channelCount: 16 },
-  { kernelSize: [3, 5], channelCount: 24 },
-  { kernelSize: [3, 1], timeDilation: 3, channelCount: 24 },
+  { kernelSize: [3, 6], stride: [2, 2], channelCount: 8 },
+  { kernelSize: [3, 4], stride: [2, 2], channelCount: 16 },
+  { kernelSize: [3, 4], stride: [2, 2], channelCount: 24 },
+  { kernelSize: [3, 4], channelCount: 40 },
+  { kernelSize: [3, 1], timeDilation: 3, channelCount: 32 },
   { kernelSize: [1, 1], hasRelu: false, channelCount: 1 },
 ];
 
@@ -32,6 +32,9 @@ export function createLayers(random) {
       inputChannels,
       weights: tf.variable(tf.tensor(weights, [patchSize, channelCount])),
       biases: tf.variable(tf.zeros([channelCount])),
+      gains: tf.variable(tf.ones([channelCount])),
+      means: new Float32Array(channelCount),
+      deviations: new Float32Array(channelCount).fill(1),
     };
   });
 }
@@ -43,14 +46,18 @@ export function computeLogits(layers, features) {
   return activations.squeeze([2, 3]);
 }
 
-/** The layer as src/analysis/network.js reads it: 8-bit weights with one scale per channel. */
-export function quantizeLayer({ weights, biases, ...geometry }) {
-  const scales = weights.abs().max(0).div(MAX_QUANTIZED_WEIGHT);
-  const quantizedWeights = Int8Array.from(weights.div(scales).dataSync(), Math.round);
+/**
+ * The layer as src/analysis/network.js reads it: 8-bit weights, and one scale and bias per channel
+ * that include the batch normalization.
+ */
+export function quantizeLayer({ weights, biases, gains, means, deviations, ...geometry }) {
+  const weightScales = weights.abs().max(0).div(MAX_QUANTIZED_WEIGHT);
+  const quantizedWeights = Int8Array.from(weights.div(weightScales).dataSync(), Math.round);
+  const channelGains = gains.div(deviations);
   return {
     ...geometry,
-    scales: Array.from(scales.dataSync(), roundParameter),
-    biases: Array.from(biases.dataSync(), roundParameter),
+    scales: Array.from(weightScales.mul(channelGains).dataSync(), roundParameter),
+    biases: Array.from(biases.sub(channelGains.mul(means)).dataSync(), roundParameter),
     weights: Buffer.from(quantizedWeights.buffer).toString('base64'),
   };
 }

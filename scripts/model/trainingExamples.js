@@ -9,13 +9,18 @@ import { generatePinkNoise } from './noise.js';
 import {
   applyRandomEqualizer,
   cropSpectrogram,
+  freezeFrames,
   getFrame,
+  isolatePartial,
   mixBackground,
 } from './spectrogramAugmentation.js';
 import { augmentWaveform } from './waveformAugmentation.js';
 
 export const EXAMPLE_FRAME_COUNT = 30 * FRAMES_PER_STEP;
-const AUGMENTED_VARIANT_COUNT = 3;
+const AUGMENTED_VARIANT_COUNT = 8;
+const QUIET_BACKGROUND = { probability: 0.25, snrRangeDb: [5, 25] };
+// Unrelated sounds above a single partial must not pass for its harmonics.
+const LOUD_BACKGROUND = { probability: 0.7, snrRangeDb: [-12, 10] };
 
 function computeSpectrogram(samples) {
   const frames = createSpectrogramStream()(samples);
@@ -25,11 +30,11 @@ function computeSpectrogram(samples) {
 }
 
 /** Waveform augmentation is the costly kind, so each clip's variants are computed once. */
-export function computeVariants(clip, random) {
-  const augmentedVariants = Array.from({ length: AUGMENTED_VARIANT_COUNT }, () =>
+export function computeSpectrograms(clip, random) {
+  const variants = Array.from({ length: AUGMENTED_VARIANT_COUNT }, () =>
     computeSpectrogram(augmentWaveform(clip, random)),
   );
-  return [computeSpectrogram(clip.samples), ...augmentedVariants];
+  return { original: computeSpectrogram(clip.samples), variants };
 }
 
 function normalizeSpectrogram(spectrogram) {
@@ -41,24 +46,28 @@ function normalizeSpectrogram(spectrogram) {
   return features;
 }
 
-/** Returns a function that draws the features of one newly augmented cry or other sound. */
-export function createExampleSampler(clips, random) {
-  const cryClips = clips.filter((clip) => clip.isCry === true);
-  const otherClips = clips.filter((clip) => clip.isCry === false);
+/** Returns a function from a clip to the features of a newly augmented excerpt of it. */
+export function createAugmenter(backgroundClips, random) {
   const noise = computeSpectrogram(generatePinkNoise(60 * ANALYSIS_RATE_HZ, random));
 
-  const drawCrop = (spectrogram) => cropSpectrogram(spectrogram, EXAMPLE_FRAME_COUNT, random);
-  const drawClipCrop = (pool) => drawCrop(random.drawItem(random.drawItem(pool).variants));
+  function cropClip({ original, variants }) {
+    const spectrogram = random.drawBoolean(0.25) ? original : random.drawItem(variants);
+    return cropSpectrogram(spectrogram, EXAMPLE_FRAME_COUNT, random);
+  }
 
-  return function drawExample(isCry) {
-    const spectrogram = drawClipCrop(isCry ? cryClips : otherClips);
-    if (random.drawBoolean(0.3)) {
-      mixBackground(spectrogram, drawClipCrop(otherClips), random.drawUniform(5, 25));
+  return function augmentClip(clip, kind) {
+    const spectrogram = kind === 'frozen' ? freezeFrames(cropClip(clip), random) : cropClip(clip);
+    if (kind === 'partial') isolatePartial(spectrogram, random);
+
+    const { probability, snrRangeDb } = kind === 'partial' ? LOUD_BACKGROUND : QUIET_BACKGROUND;
+    if (random.drawBoolean(probability)) {
+      const background = cropClip(random.drawItem(backgroundClips));
+      mixBackground(spectrogram, background, random.drawUniform(...snrRangeDb));
     }
-    if (random.drawBoolean(0.6)) {
-      const coloredNoise = drawCrop(noise);
+    if (random.drawBoolean(0.55)) {
+      const coloredNoise = cropSpectrogram(noise, EXAMPLE_FRAME_COUNT, random);
       applyRandomEqualizer(coloredNoise, random);
-      mixBackground(spectrogram, coloredNoise, random.drawUniform(3, 35));
+      mixBackground(spectrogram, coloredNoise, random.drawUniform(3, 40));
     }
     applyRandomEqualizer(spectrogram, random);
     return normalizeSpectrogram(spectrogram);

@@ -6,7 +6,7 @@ const OTHER_SPEED_RANGE = [0.8, 1.45];
 const COMB_FILTER_COUNT = 6;
 
 /** Changes pitch and tempo together, by Catmull–Rom interpolation. */
-export function changeSpeed(samples, speed) {
+function changeSpeed(samples, speed) {
   const output = new Float32Array(Math.floor((samples.length - 3) / speed));
   for (let outputIndex = 0; outputIndex < output.length; outputIndex++) {
     const index = Math.floor(outputIndex * speed);

@@ -3,7 +3,7 @@ import { createSpectrogramStream, FRAMES_PER_SEC } from './spectrogram.js';
 
 const SILENCE_POWER = convertDbToPower(-100);
 const PEAK_DECAY_PER_FRAME = convertDbToPower(-6 / FRAMES_PER_SEC);
-const RELATIVE_BAND_FLOOR = convertDbToPower(-50);
+const RELATIVE_BAND_FLOOR = convertDbToPower(-60);
 const LOG_SCALE = 0.25;
 
 /**

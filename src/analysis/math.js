@@ -1,5 +1,7 @@
 export function computeSum(values) {
-  return values.reduce((sum, value) => sum + value, 0);
+  let sum = 0;
+  for (let index = 0; index < values.length; index++) sum += values[index];
+  return sum;
 }
 
 export function computeMean(values) {

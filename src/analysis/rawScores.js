@@ -2,7 +2,7 @@ import { computeSum, normalizeToRange } from './math.js';
 
 export const NEEDS = ['hungry', 'tired', 'discomfort', 'comfort'];
 
-// The prior for a child with no log. docs/cry-model.md gives its basis.
+// The prior when nothing is known about the child. docs/cry-model.md gives its basis.
 export const POPULATION_NEED_PRIOR = Object.freeze({
   hungry: 0.45,
   tired: 0.25,

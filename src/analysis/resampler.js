@@ -3,8 +3,8 @@ import { computeDotProduct, computeSum, concatenateSamples } from './math.js';
 const MIN_SAMPLE_RATE_HZ = 8000;
 const MAX_SAMPLE_RATE_HZ = 192_000;
 
-// The kernel spans 16 output samples. Its transition band is 3200 to 4800 Hz at an 8 kHz output,
-// so little of what it lets through aliases into the feature band.
+// In samples at the lower of the two rates. At 8 kHz the transition band is 3200 to 4800 Hz, so
+// little of what the filter passes aliases into the feature band.
 const KERNEL_RADIUS = 8;
 const PHASE_COUNT = 128;
 
@@ -17,10 +17,10 @@ export function validateSampleRate(sampleRateHz) {
 }
 
 /** Hamming-windowed sinc with unit gain, delayed by `fraction` of an input sample. */
-function createKernel({ tapCount, fraction, ratio }) {
+function createKernel({ tapCount, fraction, sincPeriod }) {
   const kernel = Float32Array.from({ length: tapCount }, (_, tapIndex) => {
     const offset = tapIndex - (tapCount / 2 - 1) - fraction;
-    const angle = (Math.PI * offset) / ratio;
+    const angle = (Math.PI * offset) / sincPeriod;
     const sinc = angle === 0 ? 1 : Math.sin(angle) / angle;
     return sinc * (0.54 + 0.46 * Math.cos((2 * Math.PI * offset) / tapCount));
   });
@@ -29,14 +29,15 @@ function createKernel({ tapCount, fraction, ratio }) {
 }
 
 /**
- * Streaming polyphase decimator for `inputRateHz` >= `outputRateHz`. Returns a function from one
- * input buffer to the output samples that it completes.
+ * Streaming polyphase resampler with an anti-aliasing filter. Returns a function from one input
+ * buffer to the output samples that it completes.
  */
 export function createResampler(inputRateHz, outputRateHz) {
   if (inputRateHz === outputRateHz) return (samples) => samples;
 
   const ratio = inputRateHz / outputRateHz;
-  const tapCount = 2 * Math.ceil(KERNEL_RADIUS * ratio);
+  const sincPeriod = Math.max(1, ratio);
+  const tapCount = 2 * Math.ceil(KERNEL_RADIUS * sincPeriod);
   const kernels = new Array(PHASE_COUNT);
   let pendingSamples = new Float32Array(tapCount / 2 - 1);
   let position = 0;
@@ -49,7 +50,7 @@ export function createResampler(inputRateHz, outputRateHz) {
     for (let outputIndex = 0; outputIndex < outputCount; outputIndex++) {
       const startIndex = Math.floor(position);
       const phase = Math.floor((position - startIndex) * PHASE_COUNT);
-      kernels[phase] ??= createKernel({ tapCount, fraction: phase / PHASE_COUNT, ratio });
+      kernels[phase] ??= createKernel({ tapCount, fraction: phase / PHASE_COUNT, sincPeriod });
       output[outputIndex] = computeDotProduct(kernels[phase], input, startIndex);
       position += ratio;
     }

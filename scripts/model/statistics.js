@@ -4,7 +4,7 @@ export function roundParameter(value) {
   return Number(value.toPrecision(5));
 }
 
-export function computeRate(items, predicate) {
+function computeRate(items, predicate) {
   return items.filter(predicate).length / items.length;
 }
 

@@ -26,6 +26,8 @@ const MAX_UNKNOWN_SHARE = 0.3;
 
 // Just below 1: the routine keeps its order, and an overdue need's context factor can reverse it.
 const MIN_DUE_TO_DISCOMFORT_RATIO = 0.99;
+// After this long without a feed, hunger outranks the habit of changing the diaper first.
+const LONG_FEED_GAP = { minutes: 205, minDiscomfortRatio: 1.25 };
 
 const sumShares = (shares, needs) => needs.reduce((sum, need) => sum + shares[need], 0);
 
@@ -54,7 +56,9 @@ function raiseDueNeed(shares, situation, dueMinutes) {
     .filter((need) => situation[CONTEXT_FIELD_BY_NEED[need]] > dueMinutes[need])
     .sort((first, second) => shares[second] - shares[first]);
   if (!dueNeed) return shares;
-  const dueShare = Math.max(shares[dueNeed], MIN_DUE_TO_DISCOMFORT_RATIO * shares.discomfort);
+  const isLongFeedGap = dueNeed === 'hungry' && situation.minsSinceFeed > LONG_FEED_GAP.minutes;
+  const minRatio = isLongFeedGap ? LONG_FEED_GAP.minDiscomfortRatio : MIN_DUE_TO_DISCOMFORT_RATIO;
+  const dueShare = Math.max(shares[dueNeed], minRatio * shares.discomfort);
   return normalizeWeights({ ...shares, [dueNeed]: dueShare });
 }
 

@@ -87,8 +87,10 @@ test('a habit of changing the diaper first does not hide an overdue feed', () =>
     ['sleep', 75, 220],
   ];
   const entries = buildRoutine({ endAt: NOW, steps, cycleMinutes: 220 });
+  const needLikelihoods = { ...NEUTRAL_ANALYSIS.needLikelihoods, discomfort: 1.1 };
+  const analysis = { ...NEUTRAL_ANALYSIS, needLikelihoods };
 
-  expect(scoreNeutralCry({ entries }).topLabel).toBe('hungry');
+  expect(scoreNeutralCry({ entries, analysis }).topLabel).toBe('hungry');
 });
 
 describe('contextSnapshot', () => {
